@@ -1,0 +1,37 @@
+export type Plan = 'monthly' | 'annual' | 'lifetime';
+
+export interface Entitlement {
+  isPro: boolean;
+  plan: Plan | null;
+  /** An ISO instant, or null unless `plan` is a subscription. Never displayed: on Android it is an estimate. */
+  expiresAt: string | null;
+  /** True if a subscription is set to renew. Buying Lifetime does not cancel one. */
+  isRenewing: boolean;
+}
+
+export interface CachedEntitlement extends Entitlement {
+  /** The ISO instant of the last successful check. */
+  lastCheckedAt: string;
+}
+
+export interface TrialPeriod {
+  unit: 'day' | 'week' | 'month' | 'year';
+  unitCount: number;
+}
+
+export interface PlanOffer {
+  plan: Plan;
+  /** Formatted by the store, such as "£14.99". */
+  displayPrice: string;
+  /** In the major unit of the store's currency, such as 14.99. */
+  price: number;
+  /** Null if the plan has no free introductory period, or the account is not eligible. */
+  freeTrial: TrialPeriod | null;
+}
+
+export const FREE_ENTITLEMENT: Entitlement = {
+  isPro: false,
+  plan: null,
+  expiresAt: null,
+  isRenewing: false,
+};
