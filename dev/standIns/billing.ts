@@ -91,16 +91,24 @@ export function createEntitlement(plan: Plan | null): Entitlement {
   };
 }
 
+function createOffer(plan: Plan, price: number): PlanOffer {
+  return {
+    plan,
+    price,
+    displayPrice: `£${price}`,
+    currencyCode: 'GBP',
+    freeTrial: null,
+  };
+}
+
 function listOffers(isIntroOfferEligible: boolean): PlanOffer[] {
   return [
     {
-      plan: 'monthly',
-      displayPrice: '£2.49',
-      price: 2.49,
+      ...createOffer('monthly', 1.99),
       freeTrial: isIntroOfferEligible ? { unit: 'week', unitCount: 1 } : null,
     },
-    { plan: 'annual', displayPrice: '£14.99', price: 14.99, freeTrial: null },
-    { plan: 'lifetime', displayPrice: '£39.99', price: 39.99, freeTrial: null },
+    createOffer('annual', 14.99),
+    createOffer('lifetime', 34.99),
   ];
 }
 

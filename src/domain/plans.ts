@@ -25,6 +25,8 @@ export interface PlanOffer {
   displayPrice: string;
   /** In the major unit of the store's currency, such as 14.99. */
   price: number;
+  /** ISO 4217, such as "GBP". */
+  currencyCode: string;
   /** Null if the plan has no free introductory period, or the account is not eligible. */
   freeTrial: TrialPeriod | null;
 }

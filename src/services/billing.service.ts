@@ -10,8 +10,8 @@ export type BillingFailure =
 export class BillingError extends Error {
   readonly failure: BillingFailure;
 
-  constructor(failure: BillingFailure, options?: { cause: unknown }) {
-    super(`Billing call failed: ${JSON.stringify(failure)}`, options);
+  constructor(failure: BillingFailure, detail = JSON.stringify(failure)) {
+    super(`Billing call failed: ${detail}`);
     this.name = 'BillingError';
     this.failure = failure;
   }
