@@ -24,6 +24,12 @@ export interface MapHandle {
   takeSnapshot(size: { width: number; height: number }): Promise<string>;
 }
 
+/** The heights, in points, of the controls that cover the edges of the map. */
+export interface MapPadding {
+  top: number;
+  bottom: number;
+}
+
 /** The map fills its parent view. */
 export interface MapViewProps {
   ref?: Ref<MapHandle>;
@@ -32,5 +38,18 @@ export interface MapViewProps {
   initialRegion: MapRegion;
   markers: MapMarker[];
   isInteractive: boolean;
+  /** Regions and the provider's attribution are laid out inside `padding`. */
+  padding?: MapPadding;
+  /** Prompts on iOS, so it is set only after the permission is granted. */
+  showsUserLocation?: boolean;
+  /** Called with the visible region when the map comes to rest. */
   onRegionChange?: (region: MapRegion) => void;
+  /** Called when the user touches the map, and not for `animateToRegion`. */
+  onGestureStart?: () => void;
+  /** `name` is set when the user pressed a point of interest. */
+  onPress?: (coordinates: Coordinates, name?: string) => void;
+  /** The map itself opens the marker's `callout`, if it has one. */
+  onMarkerPress?: (markerId: string) => void;
+  onCalloutPress?: (markerId: string) => void;
+  onPinDragEnd?: (coordinates: Coordinates) => void;
 }
