@@ -28,3 +28,6 @@ export const MARKER_IMAGE_SIZES = {
   place: { width: 32, height: 32 },
   pin: { width: 44, height: 52 },
 } as const;
+
+export const POSITION_TIMEOUT_MS = 10_000;
+export const GEOCODER_TIMEOUT_MS = 8_000;

@@ -8,10 +8,10 @@ import {
   useState,
   type KeyboardEvent,
 } from 'react';
-import { MarkerCallout } from '../../../src/components/MarkerCallout';
 import type { MapViewProps } from '../../../src/services/map.service';
 import { createBaseLayers, createBaseMap } from './baseMap';
 import { MapOverlay } from './MapOverlay';
+import { MarkerCallout } from './MarkerCallout';
 import { PreviewMarker } from './PreviewMarker';
 import './previewMap.css';
 import { getVisibleRegion, showRegion, toCoordinates } from './projection';

@@ -32,7 +32,7 @@ export async function takeMapSnapshot(
   context.fillRect(0, 0, size.width, size.height);
   context.scale(scale, scale);
 
-  for (const layerCanvas of map.getViewport().querySelectorAll('canvas')) {
+  for (const layerCanvas of map.getViewport()!.querySelectorAll('canvas')) {
     const { a, b, c, d, e, f } = new DOMMatrix(layerCanvas.style.transform);
     context.save();
     context.transform(a, b, c, d, e, f);

@@ -8,8 +8,8 @@ import {
   SPACING,
   TYPOGRAPHY,
   type ColorScheme,
-} from '../constants/theme.constants';
-import type { MapMarker } from '../services/map.service';
+} from '../../../src/constants/theme.constants';
+import type { MapMarker } from '../../../src/services/map.service';
 
 interface MarkerCalloutProps {
   callout: NonNullable<MapMarker['callout']>;
