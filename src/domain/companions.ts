@@ -11,3 +11,18 @@ export function splitCompanions(companion: string): string[] {
     .filter(Boolean);
   return uniqBy(names, normalizeText);
 }
+
+/** Returns `companion` with `name` appended to its list of people. */
+export function appendCompanion(companion: string, name: string): string {
+  const existingText = companion.replace(/[\s,&]+$/, '').trim();
+  return existingText ? `${existingText}, ${name}` : name;
+}
+
+/** Returns the `names` that `companion` does not list yet. */
+export function excludeCompanions(
+  names: string[],
+  companion: string,
+): string[] {
+  const listedKeys = splitCompanions(companion).map(normalizeText);
+  return names.filter(name => !listedKeys.includes(normalizeText(name)));
+}

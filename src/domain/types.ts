@@ -91,3 +91,8 @@ export interface RankedDish {
   latestScores: Scores;
   latestVisitId: string;
 }
+
+export interface VisitWithDishes extends Visit {
+  placeName: string;
+  dishes: DishInput[];
+}

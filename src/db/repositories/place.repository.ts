@@ -1,0 +1,175 @@
+import { keyBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+import { v4 as createId } from 'uuid';
+import { getCoordinates, getStreetRegion } from '../../domain/places';
+import { normalizeText } from '../../domain/text';
+import type {
+  Coordinates,
+  Place,
+  PlaceInput,
+  PlaceSummary,
+  VisitPlace,
+} from '../../domain/types';
+import { writeAppState } from '../appState';
+import { queryRow, type Database, type Session } from '../database';
+import { PLACE_COLUMNS, toPlaceRow } from '../rows';
+import {
+  PLACE_SUMMARY_COLUMNS,
+  selectPlaceStatistics,
+  toPlaceSummary,
+  type PlaceSummaryRow,
+} from '../scoreQueries';
+import { createPlaceholders, insertRows, updateRow } from '../statements';
+
+/** Sorts `place` rows by last visit when descending. It is NULL, and so last, without visits. */
+export const LAST_VISIT_KEY = `(
+  SELECT date || visit.created_at FROM visit WHERE place_id = place.id
+  ORDER BY date DESC, visit.created_at DESC LIMIT 1)`;
+
+const MAX_NAMESAKE_COUNT = 400;
+
+/** Returns the summaries of the existing `placeIds`, in the same order. */
+export async function readPlaceSummaries(
+  session: Session,
+  placeIds: string[],
+): Promise<PlaceSummary[]> {
+  const placeholders = createPlaceholders(placeIds.length);
+  const rows = await session.query<PlaceSummaryRow>(
+    `SELECT ${PLACE_SUMMARY_COLUMNS} FROM place
+     LEFT JOIN (${selectPlaceStatistics(`visit.place_id IN (${placeholders})`)})
+       ON placeId = place.id
+     WHERE place.id IN (${placeholders})`,
+    [...placeIds, ...placeIds],
+  );
+  const rowsById = keyBy(rows, row => row.id);
+  return placeIds.flatMap(id => rowsById[id] ?? []).map(toPlaceSummary);
+}
+
+export function getPlace(
+  database: Database,
+  placeId: string,
+): Promise<PlaceSummary | null> {
+  return database.runExclusive(async session => {
+    const [place] = await readPlaceSummaries(session, [placeId]);
+    return place ?? null;
+  });
+}
+
+/** Returns the places whose normalised name equals that of `name`, last visited first. */
+export function listPlacesNamed(
+  database: Database,
+  name: string,
+): Promise<PlaceSummary[]> {
+  return database.runExclusive(async session => {
+    const rows = await session.query<{ id: string }>(
+      `SELECT id FROM place WHERE name_key = ? ORDER BY ${LAST_VISIT_KEY} DESC LIMIT ?`,
+      [normalizeText(name), MAX_NAMESAKE_COUNT],
+    );
+    return readPlaceSummaries(
+      session,
+      rows.map(row => row.id),
+    );
+  });
+}
+
+function readPlace(session: Session, placeId: string): Promise<Place> {
+  return queryRow<Place>(
+    session,
+    `SELECT ${PLACE_COLUMNS} FROM place WHERE id = ?`,
+    [placeId],
+  );
+}
+
+function writePlace(session: Session, place: Place): Promise<void> {
+  const updatedAt = new Date().toISOString();
+  return updateRow(
+    session,
+    'place',
+    place.id,
+    toPlaceRow({ ...place, updatedAt }),
+  );
+}
+
+/** The next Pick on map opens on the last saved pin if location is denied. */
+async function storePinRegion(
+  session: Session,
+  pin: Coordinates | null,
+): Promise<void> {
+  if (pin) {
+    await writeAppState(session, 'last_map_region', getStreetRegion(pin));
+  }
+}
+
+/** Creates the place, or gives an existing place its first pin. Resolves to its id. */
+export async function saveVisitPlace(
+  session: Session,
+  visitPlace: VisitPlace,
+): Promise<string> {
+  if (visitPlace.kind === 'new') {
+    const now = new Date().toISOString();
+    const place = {
+      ...visitPlace.place,
+      id: createId(),
+      createdAt: now,
+      updatedAt: now,
+    };
+    await insertRows(session, 'place', [toPlaceRow(place)]);
+    await storePinRegion(session, getCoordinates(place));
+    return place.id;
+  }
+  const place = await readPlace(session, visitPlace.placeId);
+  if (visitPlace.pin && !getCoordinates(place)) {
+    await writePlace(session, { ...place, ...visitPlace.pin });
+    await storePinRegion(session, visitPlace.pin);
+  }
+  return place.id;
+}
+
+export function updatePlace(
+  database: Database,
+  placeId: string,
+  input: PlaceInput,
+): Promise<void> {
+  return database.runTransaction(async session => {
+    const place = await readPlace(session, placeId);
+    await writePlace(session, { ...place, ...input });
+    if (!isEqual(getCoordinates(input), getCoordinates(place))) {
+      await storePinRegion(session, getCoordinates(input));
+    }
+  });
+}
+
+export function deletePlace(
+  database: Database,
+  placeId: string,
+): Promise<void> {
+  return database.runTransaction(session =>
+    session.execute('DELETE FROM place WHERE id = ?', [placeId]),
+  );
+}
+
+/** Moves the source's visits to the target, fills the target's empty fields, and deletes the source. */
+export function mergePlace(
+  database: Database,
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
+  return database.runTransaction(async session => {
+    if (sourceId === targetId) {
+      throw new Error(`sourceId and targetId are both ${sourceId}`);
+    }
+    const source = await readPlace(session, sourceId);
+    const target = await readPlace(session, targetId);
+    await writePlace(session, {
+      ...target,
+      ...(getCoordinates(target) ?? getCoordinates(source)),
+      address: target.address ?? source.address,
+      locality: target.locality ?? source.locality,
+    });
+    await session.execute(
+      'UPDATE visit SET place_id = ?, updated_at = ? WHERE place_id = ?',
+      [targetId, new Date().toISOString(), sourceId],
+    );
+    await session.execute('DELETE FROM place WHERE id = ?', [sourceId]);
+  });
+}

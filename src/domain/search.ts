@@ -1,0 +1,84 @@
+import { uniq, uniqBy } from 'es-toolkit/array';
+import { formatPlaceArea } from './places';
+import { normalizeText } from './text';
+import type { PlaceInput, PlaceSummary, VisitWithDishes } from './types';
+
+export type PlaceSort = 'recent' | 'topRated' | 'mostVisited' | 'name';
+
+export interface PlaceListOptions {
+  sort: PlaceSort;
+  searchText: string;
+  /** `place` searches name, locality and address; `log` adds dishes, companions and notes. */
+  searchScope: 'place' | 'log';
+}
+
+export interface SearchMatch {
+  field: 'address' | 'dish' | 'companion' | 'notes';
+  text: string;
+}
+
+export interface PlaceListItem extends PlaceSummary {
+  /** Why the place matched, for the words that its name and area do not show. */
+  matches: SearchMatch[];
+}
+
+const WORD_SEPARATOR = /[ ,、]/;
+const PHRASE_BOUNDARY = /(?<=[\s、。，])/;
+const EXCERPT_LEADING_WORD_COUNT = 2;
+
+export function splitSearchWords(searchText: string): string[] {
+  return uniq(normalizeText(searchText).split(WORD_SEPARATOR).filter(Boolean));
+}
+
+function containsWord(text: string | null, word: string): text is string {
+  return text !== null && normalizeText(text).includes(word);
+}
+
+/** Returns true if a list row already shows `word`, in the place's name or area. */
+export function isWordVisible(place: PlaceInput, word: string): boolean {
+  return (
+    containsWord(place.name, word) || containsWord(formatPlaceArea(place), word)
+  );
+}
+
+/** Returns `notes` on one line, starting shortly before `word`. */
+function createExcerpt(notes: string, word: string): string {
+  const phrases = notes.split(PHRASE_BOUNDARY);
+  const matchIndex = phrases.findIndex(phrase => containsWord(phrase, word));
+  const startIndex = Math.max(0, matchIndex - EXCERPT_LEADING_WORD_COUNT);
+  const excerpt = phrases.slice(startIndex).join('').replace(/\s+/g, ' ');
+  return startIndex > 0 ? `…${excerpt}` : excerpt;
+}
+
+export function findAddressMatch(
+  place: PlaceInput,
+  word: string,
+): SearchMatch | null {
+  return containsWord(place.address, word)
+    ? { field: 'address', text: place.address }
+    : null;
+}
+
+export function findVisitMatch(
+  visit: VisitWithDishes,
+  word: string,
+): SearchMatch | null {
+  const dish = visit.dishes.find(({ name }) => containsWord(name, word));
+  if (dish) {
+    return { field: 'dish', text: dish.name };
+  }
+  if (containsWord(visit.companion, word)) {
+    return { field: 'companion', text: visit.companion };
+  }
+  if (containsWord(visit.notes, word)) {
+    return { field: 'notes', text: createExcerpt(visit.notes, word) };
+  }
+  return null;
+}
+
+/** Several words often match the same field, which a row shows once. */
+export function keepFirstMatchPerField(matches: SearchMatch[]): SearchMatch[] {
+  return uniqBy(matches, match =>
+    match.field === 'notes' ? match.field : match.text,
+  );
+}
