@@ -1,0 +1,3 @@
+export function FreeVisitsNotice() {
+  return null;
+}

@@ -1,0 +1,35 @@
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import type { ReactNode } from 'react';
+import { Button } from './Button';
+import { DelayedSpinner } from './DelayedSpinner';
+import { EmptyState } from './EmptyState';
+
+interface QueryViewProps<Data> {
+  query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
+  children: (data: Data) => ReactNode;
+  /** Keeps `children` mounted when a refetch fails, so that a form keeps its content. */
+  keepsDataOnError?: boolean;
+}
+
+/** Renders the loading and error states of `query`, and `children` for its data. */
+export function QueryView<Data>({
+  query,
+  children,
+  keepsDataOnError = false,
+}: QueryViewProps<Data>) {
+  if (query.data !== undefined && (keepsDataOnError || !query.isError)) {
+    return children(query.data);
+  }
+  if (!query.isError) {
+    return <DelayedSpinner />;
+  }
+  return (
+    <EmptyState
+      icon={faTriangleExclamation}
+      title="Couldn’t read your log"
+      message="Nothing has been lost. Try again, or restart Platenote."
+    >
+      <Button label="Try again" onPress={query.refetch} />
+    </EmptyState>
+  );
+}

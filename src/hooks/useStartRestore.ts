@@ -1,0 +1,3 @@
+export function useStartRestore(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,3 @@
+export function useVisitGate(): () => Promise<boolean> {
+  return async () => true;
+}
