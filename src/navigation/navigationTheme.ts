@@ -1,0 +1,36 @@
+import type { Theme as NavigationTheme } from '@react-navigation/native';
+import { FONTS } from '../constants/theme.constants';
+import type { Theme } from '../contexts/ThemeContext';
+
+// Each font file is one weight. Android replaces it with the system font if a bold weight is requested.
+const REGULAR_FONT = {
+  fontFamily: FONTS.regular,
+  fontWeight: 'normal',
+} as const;
+const SEMI_BOLD_FONT = {
+  fontFamily: FONTS.semiBold,
+  fontWeight: 'normal',
+} as const;
+
+export function createNavigationTheme({
+  colors,
+  colorScheme,
+}: Theme): NavigationTheme {
+  return {
+    dark: colorScheme === 'dark',
+    colors: {
+      primary: colors.accent,
+      background: colors.background,
+      card: colors.background,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.accent,
+    },
+    fonts: {
+      regular: REGULAR_FONT,
+      medium: SEMI_BOLD_FONT,
+      bold: SEMI_BOLD_FONT,
+      heavy: SEMI_BOLD_FONT,
+    },
+  };
+}

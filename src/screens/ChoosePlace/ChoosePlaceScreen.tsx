@@ -1,0 +1,3 @@
+export function ChoosePlaceScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlaceDishesScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RestoreBackupScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function YearExportScreen() {
+  return null;
+}
