@@ -1,0 +1,82 @@
+import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
+import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { layoutStyles } from '../../components/layoutStyles';
+import { Notice } from '../../components/Notice';
+import { SectionTitle } from '../../components/Titles';
+import { FREE_VISIT_LIMIT } from '../../constants/limits.constants';
+import { SPACING } from '../../constants/theme.constants';
+import { useEntitlement } from '../../contexts/EntitlementContext';
+import { formatFullDate, toCalendarDate } from '../../domain/dates';
+import { formatCount, joinCaption } from '../../domain/text';
+import type { CheckedBackup } from './hooks/useBackupCheck';
+import { MergeCountsCard } from './MergeCountsCard';
+
+/** Shows what the file holds, and what restoring it will do. */
+export function RestoreSummary({ backup }: { backup: CheckedBackup }) {
+  const { isPro } = useEntitlement();
+  const { fileName, exportedAt, log, summary } = backup;
+  const { places } = summary;
+  return (
+    <>
+      <Card style={styles.file}>
+        <IconTile icon={faFileLines} size={44} />
+        <View style={layoutStyles.fill}>
+          <AppText variant="title">
+            {formatFullDate(toCalendarDate(new Date(exportedAt)))}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {joinCaption([
+              formatCount(log.places.length, 'place'),
+              formatCount(log.visits.length, 'visit'),
+            ])}
+          </AppText>
+          <AppText variant="caption" color="textMuted" numberOfLines={2}>
+            {fileName}
+          </AppText>
+        </View>
+      </Card>
+      <SectionTitle>What will change</SectionTitle>
+      <MergeCountsCard visitCounts={summary.visits} stage="planned" />
+      {places.added + places.replaced > 0 && (
+        <Notice
+          icon={faLocationDot}
+          message={joinCaption([
+            places.added > 0
+              ? `${formatCount(places.added, 'place')} to add`
+              : null,
+            places.replaced > 0
+              ? `${formatCount(places.replaced, 'place')} to update`
+              : null,
+          ])}
+        />
+      )}
+      <Notice
+        icon={faClockRotateLeft}
+        title="Deleted visits return"
+        message="if they’re in this backup. Visits that are only on this phone stay as they are."
+      />
+      {!isPro && (
+        <Notice
+          icon={faCircleInfo}
+          title="You’re on the free plan."
+          message={`Restored visits count towards its limit of ${FREE_VISIT_LIMIT}. You can still read and edit every one.`}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  file: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginTop: SPACING.sm,
+  },
+});
