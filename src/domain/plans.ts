@@ -1,5 +1,11 @@
 export type Plan = 'monthly' | 'annual' | 'lifetime';
 
+export const PLAN_NAMES: Record<Plan, string> = {
+  monthly: 'Monthly',
+  annual: 'Annual',
+  lifetime: 'Lifetime',
+};
+
 export interface Entitlement {
   isPro: boolean;
   plan: Plan | null;
@@ -10,8 +16,8 @@ export interface Entitlement {
 }
 
 export interface CachedEntitlement extends Entitlement {
-  /** The ISO instant of the last successful check. */
-  lastCheckedAt: string;
+  /** The ISO instant of the last successful check, or null if there was none. */
+  lastCheckedAt: string | null;
 }
 
 export interface TrialPeriod {
@@ -37,3 +43,13 @@ export const FREE_ENTITLEMENT: Entitlement = {
   expiresAt: null,
   isRenewing: false,
 };
+
+/** Returns the whole percentage that `annual` saves over 12 months of `monthly`, rounded down. */
+export function calculateAnnualSaving(
+  annual: PlanOffer,
+  monthly: PlanOffer,
+): number {
+  // The epsilon keeps an exact percentage from rounding down through float error.
+  const percentage = (1 - annual.price / (monthly.price * 12)) * 100 + 1e-9;
+  return Math.max(0, Math.floor(percentage));
+}
