@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object';
 import { TEXT_LIMITS } from '../constants/limits.constants';
 import type { GeocoderResult } from '../services/geocoder.service';
 import { cleanText, normalizeText } from './text';
@@ -18,7 +19,14 @@ export interface Placemark {
   bodyOfWater?: string;
 }
 
-export type PlaceSuggestion = Required<GeocoderResult>;
+/** The text fields of the place form. A blank field is ''. */
+export type PlaceText = Required<GeocoderResult>;
+
+export const BLANK_PLACE_TEXT: PlaceText = {
+  name: '',
+  address: '',
+  locality: '',
+};
 
 /** An Open Location Code, such as "9C5WRF22+4X", which Android gives to unnamed points. */
 const PLUS_CODE = /^[2-9CFGHJMPQRVWX]{4,8}\+[2-9CFGHJMPQRVWX]{2,3}[,\s]*/;
@@ -61,10 +69,30 @@ function shortenText(text: string | undefined, maxLength: number): string {
 }
 
 /** Returns single-line text within the field limits, and '' for a missing field. */
-export function toPlaceSuggestion(result: GeocoderResult): PlaceSuggestion {
+export function toPlaceSuggestion(result: GeocoderResult): PlaceText {
   return {
     name: shortenText(result.name, TEXT_LIMITS.placeName),
     address: shortenText(result.address, TEXT_LIMITS.address),
     locality: shortenText(result.locality, TEXT_LIMITS.locality),
   };
+}
+
+/** Returns the fields of `text` that differ from `baseline`, with the others blank. */
+export function getChangedText(
+  text: PlaceText,
+  baseline: PlaceText,
+): PlaceText {
+  return mapValues(BLANK_PLACE_TEXT, (blank, field) =>
+    text[field] === baseline[field] ? blank : text[field],
+  );
+}
+
+/** Returns `text` with its blank fields taken from `suggestion`. */
+export function fillBlankText(
+  text: PlaceText,
+  suggestion: PlaceText,
+): PlaceText {
+  return mapValues(suggestion, (suggested, field) =>
+    text[field].trim() === '' ? suggested : text[field],
+  );
 }

@@ -1,5 +1,5 @@
-import { minBy } from 'es-toolkit/array';
-import { clamp } from 'es-toolkit/math';
+import { maxBy, minBy } from 'es-toolkit/array';
+import { clamp, range } from 'es-toolkit/math';
 import { getStreetRegion } from './places';
 import type { Coordinates, MapRegion } from './types';
 
@@ -9,6 +9,7 @@ const MAX_LATITUDE = 85;
 const MAX_LONGITUDE_DELTA = 359;
 /** The ratio of a fitted region to the span of its pins. */
 const FIT_SCALE = 1.3;
+const GROUP_SEARCH_STEP_DEGREES = 10;
 
 export const WORLD_REGION: MapRegion = {
   latitude: 20,
@@ -64,6 +65,24 @@ export function fitRegion(coordinates: Coordinates[]): MapRegion {
       MAX_LONGITUDE_DELTA,
     ),
   };
+}
+
+/**
+ * Returns the largest group of `coordinates` that a map can show at once if
+ * its view spans `longitudeDelta` at most.
+ */
+export function findLargestGroup(
+  coordinates: Coordinates[],
+  longitudeDelta: number,
+): Coordinates[] {
+  const maxOffset = longitudeDelta / FIT_SCALE / 2;
+  const groups = range(-180, 180, GROUP_SEARCH_STEP_DEGREES).map(center =>
+    coordinates.filter(
+      ({ longitude }) =>
+        Math.abs(wrapLongitude(longitude - center)) <= maxOffset,
+    ),
+  );
+  return maxBy(groups, group => group.length) ?? [];
 }
 
 /** Returns [west, south, east, north]. The longitudes are not wrapped. */

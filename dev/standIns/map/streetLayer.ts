@@ -1,47 +1,27 @@
 import { range } from 'es-toolkit/math';
 import { getCenter, type Extent } from 'ol/extent';
 import ImageLayer from 'ol/layer/Image';
+import { toRadians } from 'ol/math';
 import ImageCanvasSource from 'ol/source/ImageCanvas';
-import type { MapPalette } from '../../../src/constants/map.constants';
+import {
+  STREET_PATTERN,
+  type MapPalette,
+} from '../../../src/constants/map.constants';
 
-/** The side of the repeating cell, in the units of the paths below. */
-const CELL_SIZE = 1000;
-const MIN_CELL_PIXELS = 500;
+const CELL_SIZE = STREET_PATTERN.size;
+const MIN_CELL_PIXELS = 600;
 /** The cell is rescaled by this factor as the map zooms. */
-const DETAIL_STEP = 4;
-const ROTATION_RADIANS = -0.25;
-
-function createGridPath(columns: number[], rows: number[]): Path2D {
-  return new Path2D(
-    [
-      ...columns.map(x => `M${x} 0v${CELL_SIZE}`),
-      ...rows.map(y => `M0 ${y}h${CELL_SIZE}`),
-    ].join(''),
-  );
-}
-
-const MAIN_STREETS = createGridPath([120, 450, 760], [90, 400, 830]);
-const SIDE_STREETS = createGridPath(
-  [30, 200, 290, 360, 540, 610, 690, 850, 940],
-  [10, 170, 240, 330, 480, 560, 650, 740, 920],
-);
-const PARKS = new Path2D(
-  'M540 170h150v160h-150zM200 830h160v90h-160zM850 400h90v80h-90z',
-);
-const RIVER = new Path2D('M0 640C180 640 300 740 500 740S820 640 1000 640');
+const DETAIL_STEP = 3;
 
 function drawCell(context: CanvasRenderingContext2D, palette: MapPalette) {
-  function strokePath(path: Path2D, color: string, width: number) {
-    context.strokeStyle = color;
-    context.lineWidth = width;
-    context.stroke(path);
-  }
-  context.lineCap = 'square';
   context.fillStyle = palette.park;
-  context.fill(PARKS);
-  strokePath(SIDE_STREETS, palette.street, 2.5);
-  strokePath(RIVER, palette.water, 34);
-  strokePath(MAIN_STREETS, palette.street, 7);
+  context.fill(new Path2D(STREET_PATTERN.parks));
+  context.lineCap = 'square';
+  for (const { color, width, path } of STREET_PATTERN.strokes) {
+    context.strokeStyle = palette[color];
+    context.lineWidth = width;
+    context.stroke(new Path2D(path));
+  }
 }
 
 /** Returns the indexes of the cells within `radius` of `offset`, both in cells. */
@@ -67,12 +47,12 @@ function drawStreets(
   const cellPixels = (cellMeters / resolution) * pixelRatio;
   const [easting = 0, northing = 0] = getCenter(extent);
   const center = new DOMMatrix()
-    .rotate((-ROTATION_RADIANS * 180) / Math.PI)
+    .rotate(-STREET_PATTERN.rotationDegrees)
     .transformPoint({ x: easting / cellMeters, y: -northing / cellMeters });
   const radius = Math.hypot(width, height) / 2 / cellPixels;
 
   context.translate(width / 2, height / 2);
-  context.rotate(ROTATION_RADIANS);
+  context.rotate(toRadians(STREET_PATTERN.rotationDegrees));
   context.scale(cellPixels / CELL_SIZE, cellPixels / CELL_SIZE);
   for (const column of listCellIndexes(center.x, radius)) {
     for (const row of listCellIndexes(center.y, radius)) {

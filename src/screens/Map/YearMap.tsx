@@ -1,0 +1,73 @@
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layoutStyles } from '../../components/layoutStyles';
+import { MapOfflineNotice } from '../../components/MapOfflineNotice';
+import { QueryView } from '../../components/QueryView';
+import { YearSelector } from '../../components/YearSelector';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme.constants';
+import { getCurrentYear } from '../../domain/dates';
+import { getCoordinates } from '../../domain/places';
+import { EmptyMap } from './EmptyMap';
+import { useMapPlaces } from './hooks/useMapPlaces';
+import { PlacesMap } from './PlacesMap';
+import { UnpinnedPlacesButton } from './UnpinnedPlacesButton';
+
+export function YearMap() {
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = useBottomTabBarHeight();
+  // Undefined follows the current year, which can change while the app is open.
+  const [selectedYear, setSelectedYear] = useState<number | null>();
+  const year = selectedYear === undefined ? getCurrentYear() : selectedYear;
+  const query = useMapPlaces(year);
+  const hasPins = query.data?.places.some(getCoordinates) ?? false;
+  const controlsTop = insets.top + SPACING.md;
+  const padding = { top: controlsTop + MIN_TOUCH_SIZE, bottom: tabBarHeight };
+
+  return (
+    <View style={layoutStyles.fill}>
+      <QueryView query={query}>
+        {mapPlaces =>
+          hasPins ? (
+            <PlacesMap {...mapPlaces} padding={padding} />
+          ) : (
+            <EmptyMap {...mapPlaces} onSelectYear={setSelectedYear} />
+          )
+        }
+      </QueryView>
+      <View style={[styles.controls, { top: controlsTop }]}>
+        <View style={styles.row}>
+          <YearSelector
+            year={year}
+            onSelectYear={setSelectedYear}
+            onSelectAllYears={() => setSelectedYear(null)}
+            isFloating
+          />
+          {query.data && <UnpinnedPlacesButton {...query.data} />}
+        </View>
+        <MapOfflineNotice
+          isFloating
+          message="Your pins still show, but parts of the map may be missing."
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,35 @@
+import type { MapItem } from '../../domain/clusters';
+import { formatVisitCount } from '../../domain/places';
+import { formatOverallScore } from '../../domain/scores';
+import { formatCount, formatInteger } from '../../domain/text';
+import type { MapMarker } from '../../services/map.service';
+
+/** A place's marker has the id of the place. */
+export function getMarkerId(item: MapItem): string {
+  return item.kind === 'place' ? item.place.id : `cluster-${item.clusterId}`;
+}
+
+export function toMarker(item: MapItem, year: number | null): MapMarker {
+  const position = { id: getMarkerId(item), coordinates: item.coordinates };
+  if (item.kind === 'cluster') {
+    return {
+      ...position,
+      kind: 'cluster',
+      text: formatInteger(item.placeCount),
+      accessibilityLabel: `Group of ${formatCount(item.placeCount, 'place')}`,
+    };
+  }
+  const { name, scores, visitCount } = item.place;
+  const score = formatOverallScore(scores);
+  const visits = formatVisitCount(visitCount);
+  return {
+    ...position,
+    kind: 'score',
+    text: score,
+    accessibilityLabel: `${name}, ${scores ? `score ${score}` : 'no scores'}`,
+    callout: {
+      title: name,
+      description: year === null ? visits : `${visits} in ${year}`,
+    },
+  };
+}
