@@ -36,7 +36,7 @@ export function PickerMap({
 }: PickerMapProps) {
   const { MapView, haptics } = useServices();
   const { colors, colorScheme } = useTheme();
-  const camera = usePickerCamera(initialRegion, pin === null);
+  const camera = usePickerCamera(initialRegion, pin !== null);
   const markers: MapMarker[] = pin
     ? [
         {

@@ -11,25 +11,26 @@ import type { MapHandle } from '../../../services/map.service';
 export type LocationStatus = 'idle' | 'locating' | 'denied' | 'unavailable';
 
 /**
- * Centres the picker's map on the device, and stores its region on close. A map
- * that has shown the device is not stored, since it would reveal the position.
+ * Centres the picker's map on the device unless it opens on a pin, and stores
+ * its region on close unless that could reveal the device's position.
  */
 export function usePickerCamera(
   initialRegion: MapRegion,
-  locatesOnOpen: boolean,
+  opensOnPin: boolean,
 ) {
   const database = useDatabase();
   const { location } = useServices();
   const mapRef = useRef<MapHandle>(null);
   const regionRef = useRef(initialRegion);
-  const hasShownDeviceRef = useRef(false);
+  // A pin that is not saved yet may have been dropped at the device.
+  const mayRevealDeviceRef = useRef(opensOnPin);
   const isCenteringPendingRef = useRef(false);
   const closeControllerRef = useRef<AbortController>(null);
   const [showsUserLocation, setShowsUserLocation] = useState(false);
   const [locationStatus, setLocationStatus] = useState<LocationStatus>('idle');
 
   function centerOnDevice(position: Coordinates) {
-    hasShownDeviceRef.current = true;
+    mayRevealDeviceRef.current = true;
     setShowsUserLocation(true);
     mapRef.current?.animateToRegion(getStreetRegion(position));
   }
@@ -66,7 +67,7 @@ export function usePickerCamera(
   }
 
   const handleOpen = useEffectEvent(() => {
-    if (locatesOnOpen) {
+    if (!opensOnPin) {
       locateDevice();
     }
   });
@@ -77,7 +78,7 @@ export function usePickerCamera(
     handleOpen();
     return () => {
       closeController.abort();
-      if (!hasShownDeviceRef.current) {
+      if (!mayRevealDeviceRef.current) {
         // If this fails, the picker next opens on the region stored before.
         saveLastMapRegion(database, regionRef.current).catch(() => undefined);
       }
