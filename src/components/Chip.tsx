@@ -23,6 +23,8 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
   /** Shown after the label in the accent colour. */
   detail?: string;
+  /** Shown last, in the muted colour. */
+  note?: string;
   icon?: IconDefinition;
   tone?: keyof typeof TONES;
 }
@@ -30,6 +32,7 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
 export function Chip({
   label,
   detail,
+  note,
   icon,
   tone = 'neutral',
   ...touchableProps
@@ -51,6 +54,11 @@ export function Chip({
         {detail !== undefined && (
           <AppText variant="captionStrong" color="accent">
             {detail}
+          </AppText>
+        )}
+        {note !== undefined && (
+          <AppText variant="caption" color="textMuted">
+            {note}
           </AppText>
         )}
       </View>

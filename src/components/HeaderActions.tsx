@@ -23,6 +23,7 @@ export function HeaderActions({
     const optionName = side === 'left' ? 'headerLeft' : 'headerRight';
     const renderActions = () => <View style={styles.actions}>{children}</View>;
     navigation.setOptions({ [optionName]: renderActions });
+    return () => navigation.setOptions({ [optionName]: undefined });
   }, [navigation, side, children]);
 
   return null;

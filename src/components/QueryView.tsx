@@ -1,11 +1,12 @@
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import type { ReactNode } from 'react';
+import type { QueryState } from '../utils/combineQueries';
 import { Button } from './Button';
 import { DelayedSpinner } from './DelayedSpinner';
 import { EmptyState } from './EmptyState';
 
 interface QueryViewProps<Data> {
-  query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
+  query: QueryState<Data>;
   children: (data: Data) => ReactNode;
   /** Keeps `children` mounted when a refetch fails, so that a form keeps its content. */
   keepsDataOnError?: boolean;

@@ -1,14 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MAX_SCORE } from '../constants/limits.constants';
-import {
-  MAX_FONT_SCALE,
-  RADII,
-  SCORE_COLORS,
-  SPACING,
-} from '../constants/theme.constants';
+import { RADII, SCORE_COLORS, SPACING } from '../constants/theme.constants';
 import { useTheme } from '../contexts/ThemeContext';
 import { formatScore, SCORE_LABELS, SCORE_NAMES } from '../domain/scores';
 import type { Scores } from '../domain/types';
+import { useFontScale } from '../hooks/useFontScale';
 import { AppText } from './AppText';
 
 const LABEL_WIDTH = 38;
@@ -22,7 +18,7 @@ interface ScoreBarsProps {
 
 export function ScoreBars({ scores, isWholeNumber = false }: ScoreBarsProps) {
   const { colors } = useTheme();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   return (
     <View style={styles.bars}>
       {SCORE_NAMES.map(name => {

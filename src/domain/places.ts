@@ -1,6 +1,6 @@
 import { getDistance } from 'geolib';
 import { DUPLICATE_RADIUS_METERS } from '../constants/limits.constants';
-import { formatCount, joinCaption } from './text';
+import { formatCount, joinCaption, normalizeText } from './text';
 import type { Coordinates, MapRegion, PlaceInput, PlaceSummary } from './types';
 
 const STREET_LEVEL_DELTA = 0.006;
@@ -76,4 +76,26 @@ export function findDuplicate<Namesake extends PlaceInput>(
     namesakes.find(namesake => !getCoordinates(namesake)) ??
     null
   );
+}
+
+/** Returns the address, followed by the locality unless the address includes it. */
+export function formatFullAddress({
+  address,
+  locality,
+}: Pick<PlaceInput, 'locality' | 'address'>): string | null {
+  if (address === null || locality === null) {
+    return address ?? locality;
+  }
+  return normalizeText(address).includes(normalizeText(locality))
+    ? address
+    : `${address}, ${locality}`;
+}
+
+export function formatCoordinates({
+  latitude,
+  longitude,
+}: Coordinates): string {
+  const latitudeText = `${Math.abs(latitude).toFixed(4)}° ${latitude < 0 ? 'S' : 'N'}`;
+  const longitudeText = `${Math.abs(longitude).toFixed(4)}° ${longitude < 0 ? 'W' : 'E'}`;
+  return `${latitudeText}, ${longitudeText}`;
 }

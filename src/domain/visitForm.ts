@@ -73,16 +73,16 @@ const dishRowSchema = v.pipe(
 );
 
 /**
- * `acceptedDate` is the date that the form opened with. It passes even if it is
- * after today, which happens when the user has since crossed time zones.
+ * `savedDate` is the stored date of the visit being edited. It passes even if it
+ * is after today, which happens when the user has since crossed time zones.
  */
-export function createVisitSchema(acceptedDate: CalendarDate) {
+export function createVisitSchema(savedDate: CalendarDate | null) {
   return v.object({
     ...visitEntries,
     date: v.pipe(
       visitEntries.date,
       v.check(
-        date => date === acceptedDate || date <= getToday(),
+        date => date === savedDate || date <= getToday(),
         "Date can't be in the future",
       ),
     ),

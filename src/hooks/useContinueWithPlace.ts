@@ -4,6 +4,7 @@ import { useServices } from '../contexts/ServicesContext';
 import { listPlacesNamed } from '../db/repositories/place.repository';
 import {
   findDuplicate,
+  formatFullAddress,
   formatVisitCount,
   getCoordinates,
 } from '../domain/places';
@@ -30,7 +31,7 @@ export function useContinueWithPlace(): (place: PlaceInput) => Promise<void> {
       return { kind: 'new', place };
     }
     const caption = joinCaption([
-      duplicate.address ?? duplicate.locality,
+      formatFullAddress(duplicate),
       formatVisitCount(duplicate.visitCount),
     ]);
     const actionId = await alerts.showAlert({

@@ -9,6 +9,7 @@ import { listPlaces } from '../db/repositories/placeList.repository';
 import { createPlaceFilter } from '../db/scoreQueries';
 import type { PlaceListOptions } from '../domain/search';
 import type { PlaceInput } from '../domain/types';
+import { useInitialRead } from './useInitialRead';
 import { useLogMutation, useLogQuery, usePagedLogQuery } from './useLogQuery';
 
 export function usePlaceList(options: PlaceListOptions) {
@@ -23,6 +24,10 @@ export function usePlace(placeId: string) {
   return useLogQuery(['place', placeId], database =>
     getPlace(database, placeId),
   );
+}
+
+export function useInitialPlace(placeId: string) {
+  return useInitialRead(database => getPlace(database, placeId));
 }
 
 /** Resolves to [] for a null `placeId`, which stands for a place that is not saved yet. */

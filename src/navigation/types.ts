@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { PlaceInput, VisitPlace } from '../domain/types';
+import type { Place, PlaceInput, VisitPlace } from '../domain/types';
 
 export type PaywallReason =
   'visitLimit' | 'map' | 'insights' | 'export' | 'settings';
@@ -21,7 +21,7 @@ export type RootStackParamList = {
   MergePlace: { placeId: string };
 
   VisitDetail: { visitId: string };
-  EditVisit: { visitId: string; chosenPlaceId?: string };
+  EditVisit: { visitId: string; chosenPlace?: Pick<Place, 'id' | 'name'> };
   MoveVisit: { visitId: string };
 
   ChoosePlace: { isDraftPlaceDeleted: boolean } | undefined;
