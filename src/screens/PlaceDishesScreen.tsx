@@ -1,3 +1,83 @@
-export function PlaceDishesScreen() {
-  return null;
+import { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { EmptyState } from '../components/EmptyState';
+import { ListRow } from '../components/ListRow';
+import { QueryView } from '../components/QueryView';
+import { RowList } from '../components/RowList';
+import { ScoreRing } from '../components/ScoreRing';
+import { ScreenTitle } from '../components/Titles';
+import { SPACING } from '../constants/theme.constants';
+import { formatOverallScore } from '../domain/scores';
+import { formatCount, joinCaption } from '../domain/text';
+import type { RankedDish } from '../domain/types';
+import { usePlaceDishes } from '../hooks/usePlaces';
+import type { ScreenProps } from '../navigation/types';
+
+function formatDishCaption({ servingCount, latestScores }: RankedDish): string {
+  return servingCount === 1
+    ? 'Eaten once'
+    : joinCaption([
+        `Eaten ${formatCount(servingCount, 'time')}`,
+        `last scored ${formatOverallScore(latestScores)}`,
+      ]);
 }
+
+export function PlaceDishesScreen({
+  navigation,
+  route,
+}: ScreenProps<'PlaceDishes'>) {
+  const query = usePlaceDishes(route.params.placeId);
+  return (
+    <QueryView query={query}>
+      {dishes =>
+        dishes[0] === undefined ? (
+          <EmptyState
+            icon={faUtensils}
+            title="No dishes yet"
+            message="Add dishes to a visit and the best ones will be ranked here."
+          />
+        ) : (
+          <RowList
+            data={dishes}
+            keyExtractor={dish => dish.name}
+            header={
+              <View style={styles.header}>
+                <ScreenTitle>{dishes[0].placeName}</ScreenTitle>
+                <AppText color="textMuted">
+                  {formatCount(dishes.length, 'dish', 'dishes')}, best first
+                </AppText>
+              </View>
+            }
+            renderRow={(dish, index) => (
+              <ListRow
+                leading={
+                  <AppText
+                    variant="section"
+                    color={index === 0 ? 'accent' : 'textMuted'}
+                    style={styles.rank}
+                  >
+                    {index + 1}
+                  </AppText>
+                }
+                title={dish.name}
+                caption={formatDishCaption(dish)}
+                trailing={<ScoreRing scores={dish.scores} size="small" />}
+                onPress={() =>
+                  navigation.navigate('VisitDetail', {
+                    visitId: dish.latestVisitId,
+                  })
+                }
+              />
+            )}
+          />
+        )
+      }
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  rank: { minWidth: SPACING.xl },
+});

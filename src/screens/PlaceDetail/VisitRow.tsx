@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { ListRow } from '../../components/ListRow';
+import { ScoreRing } from '../../components/ScoreRing';
+import { formatFullDate } from '../../domain/dates';
+import { calculateAverageScores } from '../../domain/scores';
+import { joinCaption } from '../../domain/text';
+import type { VisitWithDishes } from '../../domain/types';
+
+export function VisitRow({ visit }: { visit: VisitWithDishes }) {
+  const navigation = useNavigation();
+  const dishNames = visit.dishes.map(dish => dish.name).join(', ');
+  return (
+    <ListRow
+      title={formatFullDate(visit.date)}
+      caption={joinCaption([
+        dishNames || 'No dishes',
+        visit.companion && `with ${visit.companion}`,
+      ])}
+      trailing={
+        <ScoreRing scores={calculateAverageScores(visit.dishes)} size="small" />
+      }
+      onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
+    />
+  );
+}
