@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import initSqlJs from 'sql.js';
 import { EMPTY_LOG, seedDatabase } from '../../dev/datasets/seedDatabase';
 import { createSqlJsService } from '../../dev/standIns/database';
-import type { Database } from '../../src/db/database';
+import { createDatabase, type Database } from '../../src/db/database';
 import { openDatabase } from '../../src/db/openDatabase';
 import type { Log } from '../../src/domain/types';
 import type { DatabaseService } from '../../src/services/database.service';
@@ -15,7 +15,8 @@ export interface TestDatabaseOptions {
   bytes?: Uint8Array;
 }
 
-export interface TestDatabaseFile extends DatabaseService {
+/** A database file, and a `Database` on its most recently opened connection. */
+export interface TestDatabase extends Database, DatabaseService {
   /** The SQL of every statement so far, including those that failed. */
   statements: string[];
   /** Returns a copy of the file's bytes. Throws during a transaction. */
@@ -27,20 +28,23 @@ export interface TestDatabaseFile extends DatabaseService {
   failStatement(selector: RegExp | number): void;
 }
 
-export interface TestDatabase extends Database, TestDatabaseFile {}
-
-/** Returns a database file that is not opened yet, with this platform's binding. */
+/** Returns a database file that is not configured or migrated yet, with this platform's binding. */
 export async function createTestDatabaseFile(
   bytes?: Uint8Array,
-): Promise<TestDatabaseFile> {
+): Promise<TestDatabase> {
   const service = createSqlJsService(await initSqlJs(), {
     bytes,
     hasAndroidBinding: Platform.OS === 'android',
   });
   const statements: string[] = [];
   let shouldFail: ((sql: string) => boolean) | undefined;
+  let latestConnection = await service.openConnection();
 
   return {
+    ...createDatabase({
+      execute: (sql, parameters) => latestConnection.execute(sql, parameters),
+      close: () => latestConnection.close(),
+    }),
     statements,
     exportFile: service.exportFile,
     failStatement(selector) {
@@ -52,7 +56,7 @@ export async function createTestDatabaseFile(
     },
     async openConnection() {
       const connection = await service.openConnection();
-      return {
+      latestConnection = {
         close: connection.close,
         async execute(sql, parameters) {
           statements.push(sql);
@@ -63,6 +67,7 @@ export async function createTestDatabaseFile(
           return connection.execute(sql, parameters);
         },
       };
+      return latestConnection;
     },
   };
 }
@@ -73,10 +78,10 @@ export async function createTestDatabase({
   visitsEverCreated,
   bytes,
 }: TestDatabaseOptions = {}): Promise<TestDatabase> {
-  const file = await createTestDatabaseFile(bytes);
-  const database = await openDatabase(file);
+  const database = await createTestDatabaseFile(bytes);
+  await openDatabase(database);
   if (log || visitsEverCreated !== undefined) {
     await seedDatabase(database, log ?? EMPTY_LOG, visitsEverCreated);
   }
-  return { ...file, ...database };
+  return database;
 }

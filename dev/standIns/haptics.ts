@@ -1,0 +1,18 @@
+import type {
+  HapticFeedback,
+  HapticsService,
+} from '../../src/services/haptics.service';
+
+export interface FakeHaptics extends HapticsService {
+  playedFeedback: HapticFeedback[];
+}
+
+export function createFakeHaptics(): FakeHaptics {
+  const playedFeedback: HapticFeedback[] = [];
+  return {
+    playedFeedback,
+    playFeedback(feedback) {
+      playedFeedback.push(feedback);
+    },
+  };
+}
