@@ -22,10 +22,10 @@ export interface SqlJsService extends DatabaseService {
 
 /** Android runs a statement with any other first word on its query path. */
 const ANDROID_WRITE = /^\s*(INSERT|UPDATE|DELETE)\s/i;
-const MODIFICATION = /^\s*(INSERT|UPDATE|DELETE|CREATE|ALTER|DROP|VACUUM)\b/i;
+const MODIFICATION =
+  /^\s*(INSERT|UPDATE|DELETE|CREATE|ALTER|DROP|VACUUM|PRAGMA user_version\s*=)/i;
 const TRANSACTION_START = /^\s*BEGIN\b/i;
 const TRANSACTION_END = /^\s*(COMMIT|ROLLBACK)\b/i;
-const CONNECTION_SETTING = /^\s*PRAGMA (foreign_keys|secure_delete)\s*=/i;
 
 function convertToAndroidBinding(sql: string, parameters: SqlValue[]) {
   return ANDROID_WRITE.test(sql)
@@ -65,30 +65,32 @@ export function createSqlJsService(
   { bytes, hasAndroidBinding = false, saveFile }: SqlJsOptions = {},
 ): SqlJsService {
   // sql.js writes into a Node Buffer instead of copying it.
-  const engine = new sqlJs.Database(bytes && new Uint8Array(bytes));
-  let currentConnectionId = 0;
-  let connectionSettings: string[] = [];
+  let file: Uint8Array | undefined = bytes && new Uint8Array(bytes);
+  let engine = new sqlJs.Database(file);
   let isInTransaction = false;
-  let hasUnsavedChanges = false;
+  let isModified = false;
 
-  function exportFile() {
+  function readFile(): Uint8Array {
     if (isInTransaction) {
-      throw new Error('Cannot export the database file during a transaction');
+      throw new Error('Cannot read the database file during a transaction');
     }
-    // export() closes and reopens the file, which resets the connection's PRAGMAs.
-    const file = engine.export();
-    connectionSettings.forEach(sql => engine.run(sql));
+    // export() makes an SQLite backup, which is slow and fails on a corrupt file.
+    if (isModified || !file) {
+      file = engine.export();
+      isModified = false;
+    }
     return file;
   }
 
-  function resetConnection() {
+  /** Discards the open transaction and the connection's PRAGMAs. */
+  function replaceEngine() {
     if (isInTransaction) {
       engine.run('ROLLBACK');
+      isInTransaction = false;
     }
-    isInTransaction = false;
-    connectionSettings = [];
-    currentConnectionId += 1;
-    exportFile();
+    const previousEngine = engine;
+    engine = new sqlJs.Database(readFile());
+    previousEngine.close();
   }
 
   async function execute(sql: string, parameters: SqlValue[]) {
@@ -101,34 +103,31 @@ export function createSqlJsService(
       hasAndroidBinding ? convertToAndroidBinding(sql, parameters) : parameters,
     );
     isInTransaction ||= TRANSACTION_START.test(sql);
-    hasUnsavedChanges ||= MODIFICATION.test(sql);
-    if (CONNECTION_SETTING.test(sql)) {
-      connectionSettings.push(sql);
-    }
-    if (saveFile && hasUnsavedChanges && !isInTransaction) {
-      hasUnsavedChanges = false;
-      await saveFile(exportFile());
+    isModified ||= MODIFICATION.test(sql);
+    if (saveFile && isModified && !isInTransaction) {
+      await saveFile(readFile());
     }
     return rows;
   }
 
-  async function openConnection() {
-    resetConnection();
-    const connectionId = currentConnectionId;
-    return {
-      async execute(sql: string, parameters: SqlValue[]) {
-        if (connectionId !== currentConnectionId) {
-          throw new Error(`Connection ${connectionId} is closed: ${sql}`);
-        }
-        return execute(sql, parameters);
-      },
-      async close() {
-        if (connectionId === currentConnectionId) {
-          resetConnection();
-        }
-      },
-    };
-  }
-
-  return { openConnection, exportFile };
+  return {
+    exportFile: () => readFile().slice(),
+    async openConnection() {
+      replaceEngine();
+      const connectionEngine = engine;
+      return {
+        async execute(sql, parameters) {
+          if (connectionEngine !== engine) {
+            throw new Error(`The connection is closed: ${sql}`);
+          }
+          return execute(sql, parameters);
+        },
+        async close() {
+          if (connectionEngine === engine) {
+            replaceEngine();
+          }
+        },
+      };
+    },
+  };
 }
