@@ -19,7 +19,7 @@ export function createSampleLog(): Log {
 
   function drawDaysAgo(placeIndex: number, visitIndex: number) {
     return placeIndex < RECENT_PLACE_COUNT && visitIndex === 0
-      ? Math.floor((placeIndex * recentDayCount) / RECENT_PLACE_COUNT)
+      ? Math.ceil((placeIndex * (recentDayCount - 1)) / RECENT_PLACE_COUNT)
       : recentDayCount + random.drawInteger(HISTORY_DAY_COUNT - recentDayCount);
   }
 
