@@ -1,5 +1,5 @@
 import { splitCompanions } from './companions';
-import { normalizeText } from './text';
+import { formatCount, formatInteger, normalizeText } from './text';
 import type { PlaceSummary, RankedDish, Scores } from './types';
 
 export interface Companion {
@@ -30,6 +30,13 @@ export interface YearInsights {
   mostVisitedPlace: PlaceSummary | null;
 }
 
+/** What the year document prints. */
+export interface YearContent {
+  insights: YearInsights;
+  /** Every place visited in the year, with that year's figures, most visited first. */
+  places: PlaceSummary[];
+}
+
 /**
  * Returns the person named in the most visits. `groups` are ordered most recent
  * first, so the latest companion wins a tie and the latest spelling is shown.
@@ -48,4 +55,37 @@ export function findTopCompanion(groups: CompanionGroup[]): Companion | null {
     (first, second) => second.visitCount - first.visitCount,
   );
   return topCompanion ?? null;
+}
+
+/** A count and its noun, which are set in different type sizes. */
+export interface Figure {
+  value: string;
+  label: string;
+}
+
+function createFigure(count: number, singular: string, plural: string): Figure {
+  return {
+    value: formatInteger(count),
+    label: count === 1 ? singular : plural,
+  };
+}
+
+export function formatYearFigures(insights: YearInsights) {
+  return {
+    visits: createFigure(insights.visitCount, 'visit', 'visits'),
+    places: createFigure(insights.placeCount, 'place', 'places'),
+    newPlaces: createFigure(insights.newPlaceCount, 'new place', 'new places'),
+    dishes: createFigure(insights.dishCount, 'dish', 'dishes'),
+  };
+}
+
+/** Returns the dish's place, with its serving count if it was eaten more than once. */
+export function formatDishCaption({
+  placeName,
+  servingCount,
+}: RankedDish): string {
+  // Unicode isolates keep a right-to-left name from reordering the count.
+  return servingCount === 1
+    ? placeName
+    : `\u2068${placeName}\u2069 · ${formatCount(servingCount, 'time')}`;
 }

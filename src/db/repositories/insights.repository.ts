@@ -3,6 +3,7 @@ import { getYearBounds } from '../../domain/dates';
 import {
   findTopCompanion,
   type CompanionGroup,
+  type YearContent,
   type YearInsights,
 } from '../../domain/insights';
 import type { PlaceSummary } from '../../domain/types';
@@ -120,4 +121,14 @@ export function listYearPlaces(
   return database.runExclusive(session =>
     listPlaces(session, createYearFilter(year)),
   );
+}
+
+export async function getYearContent(
+  database: Database,
+  year: number,
+): Promise<YearContent> {
+  return {
+    insights: await getYearInsights(database, year),
+    places: await listYearPlaces(database, year),
+  };
 }

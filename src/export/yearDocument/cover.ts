@@ -1,6 +1,11 @@
-import type { Companion, YearInsights } from '../../domain/insights';
+import {
+  formatYearFigures,
+  type Companion,
+  type Figure,
+  type YearInsights,
+} from '../../domain/insights';
 import { SCORE_NAMES, formatScore } from '../../domain/scores';
-import { countCodePoints, formatInteger } from '../../domain/text';
+import { countCodePoints } from '../../domain/text';
 import type { Scores } from '../../domain/types';
 import { renderLegendKey, renderMonthChart, renderScoreRing } from './charts';
 import { html, renderUserText, type Markup } from './html';
@@ -19,10 +24,10 @@ function renderAverages(scores: Scores | null): Markup {
   return html`<div class="averages">${rows}</div>`;
 }
 
-function renderCount(count: number, singular: string, plural: string): Markup {
+function renderFigure({ value, label }: Figure): Markup {
   return html`<div class="figure">
-    <div class="figure-value">${formatInteger(count)}</div>
-    <div class="muted">${count === 1 ? singular : plural}</div>
+    <div class="figure-value">${value}</div>
+    <div class="muted">${label}</div>
   </div>`;
 }
 
@@ -52,10 +57,7 @@ export function renderCover(
     </header>
     ${map}
     <div class="figures">
-      ${renderCount(insights.visitCount, 'visit', 'visits')}
-      ${renderCount(insights.placeCount, 'place', 'places')}
-      ${renderCount(insights.newPlaceCount, 'new place', 'new places')}
-      ${renderCount(insights.dishCount, 'dish', 'dishes')}
+      ${Object.values(formatYearFigures(insights)).map(renderFigure)}
       ${insights.topCompanion && renderCompanion(insights.topCompanion)}
     </div>
     <div class="months">${renderMonthChart(insights.monthlyVisitCounts)}</div>

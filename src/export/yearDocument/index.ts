@@ -1,7 +1,6 @@
 import { partition } from 'es-toolkit/array';
-import type { YearInsights } from '../../domain/insights';
+import type { YearContent } from '../../domain/insights';
 import { getCoordinates } from '../../domain/places';
-import type { PlaceSummary } from '../../domain/types';
 import type { PdfRequest } from '../../services/print.service';
 import { renderCover } from './cover';
 import { html, type Markup } from './html';
@@ -12,17 +11,10 @@ import { renderDishChart, renderPlaceTable } from './tables';
 /** The size of the map snapshot, in points. Its ratio leaves room for the figures on Letter. */
 export const MAP_IMAGE_SIZE = { width: 680, height: 510 };
 
-export interface YearDocumentContent {
-  insights: YearInsights;
-  /** Every place visited in the year, in table order. */
-  places: PlaceSummary[];
-  /** A data URI, or null if no snapshot was taken. */
-  mapImageUri: string | null;
-}
-
 function renderMap(
-  { insights: { year }, mapImageUri }: YearDocumentContent,
+  year: number,
   hasPins: boolean,
+  mapImageUri: string | null,
 ): Markup | null {
   if (!hasPins) {
     return html`<p class="map-note muted">
@@ -38,16 +30,18 @@ function renderMap(
       />`;
 }
 
+/** `mapImageUri` is a data URI, or null if no snapshot was taken. */
 export function createYearDocument(
-  content: YearDocumentContent,
+  { insights, places }: YearContent,
+  mapImageUri: string | null,
   paperSize: PaperSize,
 ): PdfRequest {
-  const { insights, places, mapImageUri } = content;
   const title = `Platenote ${insights.year}`;
   const [pinnedPlaces, unpinnedPlaces] = partition(
     places,
     place => getCoordinates(place) !== null,
   );
+  const map = renderMap(insights.year, pinnedPlaces.length > 0, mapImageUri);
   const document = html`<!DOCTYPE html>
     <html lang="en">
       <head>
@@ -62,7 +56,7 @@ export function createYearDocument(
         data-paper="${paperSize}"
         class="${mapImageUri === null ? '' : 'with-map'}"
       >
-        ${renderCover(insights, renderMap(content, pinnedPlaces.length > 0))}
+        ${renderCover(insights, map)}
         ${renderDishChart(insights.year, insights.topDishes)}
         ${renderPlaceTable('Where you ate', pinnedPlaces)}
         ${renderPlaceTable('Not on map', unpinnedPlaces)}

@@ -1,6 +1,6 @@
+import { formatDishCaption } from '../../domain/insights';
 import { formatPlaceArea, formatVisitCount } from '../../domain/places';
 import { SCORE_NAMES, formatOverallScore } from '../../domain/scores';
-import { formatCount } from '../../domain/text';
 import type { PlaceSummary, RankedDish } from '../../domain/types';
 import { renderDishBar, renderLegendKey } from './charts';
 import { html, renderUserText, type Markup } from './html';
@@ -26,12 +26,10 @@ function renderTable(
 }
 
 function renderDishCells(dish: RankedDish, index: number): Markup {
-  const servings =
-    dish.servingCount > 1 ? ` · ${formatCount(dish.servingCount, 'time')}` : '';
   return html`<div role="cell" class="rank">${index + 1}</div>
     <div role="cell" class="dish">
       <div class="name">${renderUserText(dish.name)}</div>
-      <div class="muted">${renderUserText(dish.placeName)}${servings}</div>
+      <div class="muted">${renderUserText(formatDishCaption(dish))}</div>
     </div>
     <div role="cell" class="bar">${renderDishBar(dish.scores)}</div>
     <div role="cell" class="score">${formatOverallScore(dish.scores)}</div>`;
