@@ -41,6 +41,15 @@ export function DeleteAllDataScreen({
     <FormScreen
       footer={
         <>
+          <TextField
+            label={`Type ${CONFIRMATION_WORD} to confirm`}
+            value={typedText}
+            onChangeText={setTypedText}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="done"
+          />
           <ErrorMessage
             message={
               deletion.isError
@@ -76,16 +85,6 @@ export function DeleteAllDataScreen({
           text="Your plan and the count of free visits you’ve used, so deleting doesn’t give any back. Files you saved elsewhere stay where they are."
         />
       </Card>
-      <TextField
-        label={`Type ${CONFIRMATION_WORD} to confirm`}
-        value={typedText}
-        onChangeText={setTypedText}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-        containerStyle={styles.field}
-      />
     </FormScreen>
   );
 }
@@ -101,5 +100,4 @@ function Consequence({ title, text }: { title: string; text: string }) {
 
 const styles = StyleSheet.create({
   consequence: { gap: SPACING.xs, paddingVertical: SPACING.lg },
-  field: { marginTop: SPACING.sm },
 });

@@ -1,12 +1,16 @@
-import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { Card } from '../../components/Card';
 import { Touchable } from '../../components/Touchable';
 import type { StoreMessage } from '../../constants/billing.constants';
-import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme.constants';
+import {
+  MIN_TOUCH_SIZE,
+  RADII,
+  SPACING,
+} from '../../constants/theme.constants';
 import type { Plan, PlanOffer } from '../../domain/plans';
 import type { StoreAction } from '../../hooks/useStoreActions';
 import { formatDisclosure, formatPurchaseLabel } from './offerText';
@@ -24,6 +28,18 @@ interface PaywallFooterProps {
   onPurchase: (plan: Plan) => void;
 }
 
+function FooterText(props: ComponentProps<typeof AppText>) {
+  return (
+    <AppText
+      variant="caption"
+      color="textMuted"
+      isCentered
+      maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}
+      {...props}
+    />
+  );
+}
+
 export function PaywallFooter({
   offer,
   activeAction,
@@ -34,11 +50,12 @@ export function PaywallFooter({
   return (
     <>
       {message && (
-        <Notice
-          icon={faCircleInfo}
-          title={`${message.title}.`}
-          message={message.message}
-        />
+        <Card role="status" color="accentSoft" style={styles.message}>
+          <FooterText variant="captionStrong" color="text">
+            {message.title}
+          </FooterText>
+          <FooterText>{message.message}</FooterText>
+        </Card>
       )}
       {offer && (
         <>
@@ -48,14 +65,7 @@ export function PaywallFooter({
             isDisabled={activeAction === 'restore'}
             onPress={() => onPurchase(offer.plan)}
           />
-          <AppText
-            variant="caption"
-            color="textMuted"
-            isCentered
-            maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}
-          >
-            {formatDisclosure(offer)}
-          </AppText>
+          <FooterText>{formatDisclosure(offer)}</FooterText>
         </>
       )}
       <View style={styles.links}>
@@ -66,14 +76,7 @@ export function PaywallFooter({
             onPress={() => navigation.navigate(routeName)}
             style={styles.link}
           >
-            <AppText
-              variant="caption"
-              color="textMuted"
-              maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}
-              style={styles.linkText}
-            >
-              {routeName}
-            </AppText>
+            <FooterText style={styles.linkText}>{routeName}</FooterText>
           </Touchable>
         ))}
       </View>
@@ -82,6 +85,7 @@ export function PaywallFooter({
 }
 
 const styles = StyleSheet.create({
+  message: { paddingVertical: SPACING.sm, borderRadius: RADII.button },
   // The touch targets extend into the surrounding space.
   links: {
     flexDirection: 'row',

@@ -2,7 +2,7 @@ import { faChartSimple } from '@fortawesome/free-solid-svg-icons/faChartSimple';
 import { faInfinity } from '@fortawesome/free-solid-svg-icons/faInfinity';
 import { faMapLocationDot } from '@fortawesome/free-solid-svg-icons/faMapLocationDot';
 import { faPrint } from '@fortawesome/free-solid-svg-icons/faPrint';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BrandMark } from '../../components/BrandMark';
 import { IconTile } from '../../components/IconTile';
@@ -10,6 +10,9 @@ import { ScreenTitle } from '../../components/Titles';
 import { FREE_VISIT_LIMIT } from '../../constants/limits.constants';
 import { SPACING } from '../../constants/theme.constants';
 import type { PaywallReason } from '../../navigation/types';
+
+/** In a shorter window, the brand mark would push the plans out of view. */
+const MIN_HEIGHT_FOR_BRAND_MARK = 720;
 
 const HEADLINES: Record<PaywallReason, string> = {
   visitLimit: `You’ve used your ${FREE_VISIT_LIMIT} free visits.`,
@@ -27,10 +30,11 @@ const FEATURES = [
 ];
 
 export function ProSummary({ reason }: { reason: PaywallReason }) {
+  const { height } = useWindowDimensions();
   return (
     <>
       <View style={styles.header}>
-        <BrandMark diameter={72} />
+        {height >= MIN_HEIGHT_FOR_BRAND_MARK && <BrandMark diameter={72} />}
         <ScreenTitle>Platenote Pro</ScreenTitle>
         <AppText color="textMuted" isCentered>
           {HEADLINES[reason]}
