@@ -1,30 +1,24 @@
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
 import { Card } from '../../components/Card';
+import { EnteringView } from '../../components/EnteringView';
 import { IconButton } from '../../components/IconButton';
 import { ScoreRing } from '../../components/ScoreRing';
 import { TextField } from '../../components/TextField';
 import { TEXT_LIMITS } from '../../constants/limits.constants';
-import {
-  FONTS,
-  MOTION_DURATION_MS,
-  SPACING,
-} from '../../constants/theme.constants';
+import { FONTS, SPACING } from '../../constants/theme.constants';
 import { SCORE_NAMES } from '../../domain/scores';
 import type { DishInput, RankedDish } from '../../domain/types';
 import { DishNameSuggestions } from './DishNameSuggestions';
 import { ScoreSliderRow } from './ScoreSliderRow';
 
-const ENTERING = FadeInDown.duration(MOTION_DURATION_MS);
-
 interface DishCardProps {
   dish: DishInput;
   index: number;
   placeDishes: RankedDish[];
-  /** Focuses the name on mount. */
-  isNameFocused: boolean;
+  /** True for a card that the user just added, which enters with motion. */
+  isNew: boolean;
   nameError: string | undefined;
   onChangeField: (fieldPath: string, value: string | number) => void;
   onRemove: (dish: DishInput, index: number) => void;
@@ -34,7 +28,7 @@ function UnmemoizedDishCard({
   dish,
   index,
   placeDishes,
-  isNameFocused,
+  isNew,
   nameError,
   onChangeField,
   onRemove,
@@ -48,7 +42,7 @@ function UnmemoizedDishCard({
   }
 
   return (
-    <Animated.View entering={ENTERING}>
+    <EnteringView isAnimated={isNew}>
       <Card role="group" aria-label={`Dish ${index + 1}`} style={styles.card}>
         <View style={styles.heading}>
           <ScoreRing scores={dish} size="small" />
@@ -59,7 +53,7 @@ function UnmemoizedDishCard({
             value={dish.name}
             error={nameError}
             lengthLimit={TEXT_LIMITS.dishName}
-            autoFocus={isNameFocused}
+            autoFocus={isNew && dish.name === ''}
             autoCorrect={false}
             enterKeyHint="done"
             onChangeText={name => changeName(name, true)}
@@ -93,7 +87,7 @@ function UnmemoizedDishCard({
           />
         ))}
       </Card>
-    </Animated.View>
+    </EnteringView>
   );
 }
 

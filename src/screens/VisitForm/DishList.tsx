@@ -2,7 +2,6 @@ import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRota
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { getIn } from 'formik';
 import { useCallback, useState, type ReactElement } from 'react';
-import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { Chip, ChipRow } from '../../components/Chip';
 import { MAX_DISHES_PER_VISIT } from '../../constants/limits.constants';
@@ -64,7 +63,7 @@ export function DishList({ form, placeId }: DishListProps) {
       dish={dish}
       index={index}
       placeDishes={placeDishes}
-      isNameFocused={dish.id === addedDishId && dish.name === ''}
+      isNew={dish.id === addedDishId}
       nameError={getVisibleError(
         getIn(errors, `dishes.${index}.name`),
         dish.name,
@@ -93,7 +92,7 @@ export function DishList({ form, placeId }: DishListProps) {
           Score each dish for food, vibe and value.
         </AppText>
       )}
-      <LayoutAnimationConfig skipEntering>{rows}</LayoutAnimationConfig>
+      {rows}
       {isFull ? (
         <AppText variant="caption" color="textMuted">
           A visit holds up to {MAX_DISHES_PER_VISIT} dishes.
