@@ -11,10 +11,12 @@ import {
 
 const DEVELOPMENT_SOURCE = /^(benchmark|dev|test)\//;
 
-const HERMES_COMPILERS: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
+/** hermes-compiler has no build for Linux on Arm. */
+const HERMES_COMPILERS: Record<string, string> = {
+  'darwin-arm64': 'osx-bin/hermesc',
+  'darwin-x64': 'osx-bin/hermesc',
+  'linux-x64': 'linux64-bin/hermesc',
+  'win32-x64': 'win64-bin/hermesc.exe',
 };
 
 /** Returns each module's path relative to the project root. */
@@ -27,9 +29,13 @@ function readSourcePaths(sourceMapPath: string): string[] {
   );
 }
 
-function compileBytecode(bundlePath: string): number {
-  const compiler = HERMES_COMPILERS[process.platform];
-  assert(compiler, `hermesc has no build for ${process.platform}`);
+/** Returns a description of the result. */
+function compileBytecode(bundlePath: string): string {
+  const host = `${process.platform}-${process.arch}`;
+  const compiler = HERMES_COMPILERS[host];
+  if (!compiler) {
+    return `not compiled, because hermesc has no build for ${host}`;
+  }
   const bytecodePath = `${bundlePath}.hbc`;
   // -output-source-map keeps debug information out of the bytecode, as in a release build.
   runCommand(require.resolve(`hermes-compiler/hermesc/${compiler}`), [
@@ -40,7 +46,7 @@ function compileBytecode(bundlePath: string): number {
     `-out=${bytecodePath}`,
     bundlePath,
   ]);
-  return statSync(bytecodePath).size;
+  return `${(statSync(bytecodePath).size / 1e6).toFixed(2)} MB of bytecode`;
 }
 
 /** Builds the release bundle, checks that it holds no development code, and compiles it. */
@@ -68,6 +74,5 @@ export function checkReleaseBundle(platform: NativePlatform): string {
     `The ${platform} bundle holds development code:\n${leakedPaths.join('\n')}`,
   );
 
-  const megabytes = compileBytecode(bundlePath) / 1e6;
-  return `${sourcePaths.length} modules, ${megabytes.toFixed(2)} MB of bytecode`;
+  return `${sourcePaths.length} modules, ${compileBytecode(bundlePath)}`;
 }
