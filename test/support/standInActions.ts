@@ -15,7 +15,11 @@ export async function pressAlertButton(name: string): Promise<void> {
 
 /** Selects `date` in the open date picker. */
 export async function pickDate(date: CalendarDate): Promise<void> {
-  await userEvent.paste(await screen.findByLabelText(DATE_INPUT_LABEL), date);
+  // Not userEvent: the picker unmounts before the events that follow the change.
+  await fireEventAsync.changeText(
+    await screen.findByLabelText(DATE_INPUT_LABEL),
+    date,
+  );
 }
 
 /** Moves `slider` to `score` one step at a time. */
