@@ -66,7 +66,7 @@ export function describeProblem(problem: BackupProblem): ProblemDescription {
         field && `“${field}”`,
       ];
       return {
-        title: 'This backup has a mistake in it',
+        title: 'This backup has an error',
         message: `${location.filter(Boolean).join(', ')}: ${reason}.`,
       };
     }

@@ -14,14 +14,22 @@ import { SPACING } from '../../constants/theme.constants';
 import { useEntitlement } from '../../contexts/EntitlementContext';
 import { formatFullDate, toCalendarDate } from '../../domain/dates';
 import { formatCount, joinCaption } from '../../domain/text';
+import type { MergeCounts } from '../../export/backup/planMerge';
 import type { CheckedBackup } from './hooks/useBackupCheck';
 import { MergeCountsCard } from './MergeCountsCard';
+
+function describePlaceChanges({ added, replaced }: MergeCounts): string {
+  return joinCaption([
+    added > 0 ? `${formatCount(added, 'place')} to add` : null,
+    replaced > 0 ? `${formatCount(replaced, 'place')} to update` : null,
+  ]);
+}
 
 /** Shows what the file holds, and what restoring it will do. */
 export function RestoreSummary({ backup }: { backup: CheckedBackup }) {
   const { isPro } = useEntitlement();
   const { fileName, exportedAt, log, summary } = backup;
-  const { places } = summary;
+  const placeChanges = describePlaceChanges(summary.places);
   return (
     <>
       <Card style={styles.file}>
@@ -43,30 +51,20 @@ export function RestoreSummary({ backup }: { backup: CheckedBackup }) {
       </Card>
       <SectionTitle>What will change</SectionTitle>
       <MergeCountsCard visitCounts={summary.visits} stage="planned" />
-      {places.added + places.replaced > 0 && (
+      {!isPro && (
         <Notice
-          icon={faLocationDot}
-          message={joinCaption([
-            places.added > 0
-              ? `${formatCount(places.added, 'place')} to add`
-              : null,
-            places.replaced > 0
-              ? `${formatCount(places.replaced, 'place')} to update`
-              : null,
-          ])}
+          icon={faCircleInfo}
+          title="You’re on the free plan."
+          message={`Restored visits count towards its limit of ${FREE_VISIT_LIMIT}. All stay editable.`}
         />
       )}
       <Notice
         icon={faClockRotateLeft}
         title="Deleted visits return"
-        message="if they’re in this backup. Visits that are only on this phone stay as they are."
+        message="if they’re in this backup. Visits that aren’t in it stay as they are."
       />
-      {!isPro && (
-        <Notice
-          icon={faCircleInfo}
-          title="You’re on the free plan."
-          message={`Restored visits count towards its limit of ${FREE_VISIT_LIMIT}. You can still read and edit every one.`}
-        />
+      {placeChanges !== '' && (
+        <Notice icon={faLocationDot} message={placeChanges} />
       )}
     </>
   );
