@@ -61,7 +61,7 @@ function applySettings(standIns: StandIns, settings: Settings): void {
 async function showSubscriptionPage({ alerts, billing }: StandIns) {
   const actionId = await alerts.showAlert({
     title: 'Store subscriptions',
-    message: 'On a phone, the store’s own page opens here.',
+    message: 'On a phone, this is the store’s own page.',
     actions: [
       { id: 'end', label: 'End subscription now', isDestructive: true },
     ],

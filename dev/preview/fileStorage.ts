@@ -1,8 +1,16 @@
 import { once } from 'es-toolkit/function';
+import type { SqlStatement } from '../standIns/database';
+
+/** A snapshot of the database file, and the writes committed since. */
+export interface StoredDatabase {
+  snapshot?: Uint8Array;
+  journal: SqlStatement[];
+}
 
 const STORAGE_NAME = 'platenote-preview';
 const STORE_NAME = 'files';
-const FILE_KEY = 'database';
+const SNAPSHOT_KEY = 'database';
+const JOURNAL_KEY = 'journal';
 
 const openStorage = once(
   () =>
@@ -15,25 +23,39 @@ const openStorage = once(
     }),
 );
 
-/** Resolves once the request's transaction has committed. */
-async function runRequest<Result>(
+/** Resolves to the result of `sendRequests` once their transaction has committed. */
+async function runTransaction<Result>(
   mode: IDBTransactionMode,
-  createRequest: (store: IDBObjectStore) => IDBRequest<Result>,
+  sendRequests: (store: IDBObjectStore) => Result,
 ): Promise<Result> {
   const transaction = (await openStorage()).transaction(STORE_NAME, mode);
-  const request = createRequest(transaction.objectStore(STORE_NAME));
+  const result = sendRequests(transaction.objectStore(STORE_NAME));
   // Without this call, a reload aborts a transaction that the page has not seen succeed.
   transaction.commit();
   return new Promise((resolve, reject) => {
-    transaction.oncomplete = () => resolve(request.result);
+    transaction.oncomplete = () => resolve(result);
     transaction.onabort = () => reject(transaction.error);
   });
 }
 
-export function readDatabaseFile(): Promise<Uint8Array | undefined> {
-  return runRequest('readonly', store => store.get(FILE_KEY));
+export async function readStoredDatabase(): Promise<StoredDatabase> {
+  const { snapshot, journal } = await runTransaction('readonly', store => ({
+    snapshot: store.get(SNAPSHOT_KEY),
+    journal: store.get(JOURNAL_KEY),
+  }));
+  return { snapshot: snapshot.result, journal: journal.result ?? [] };
 }
 
-export async function saveDatabaseFile(bytes: Uint8Array): Promise<void> {
-  await runRequest('readwrite', store => store.put(bytes, FILE_KEY));
+/** Also empties the journal. */
+export function saveSnapshot(bytes: Uint8Array): Promise<void> {
+  return runTransaction('readwrite', store => {
+    store.put(bytes, SNAPSHOT_KEY);
+    store.delete(JOURNAL_KEY);
+  });
+}
+
+export function saveJournal(journal: SqlStatement[]): Promise<void> {
+  return runTransaction('readwrite', store => {
+    store.put(journal, JOURNAL_KEY);
+  });
 }

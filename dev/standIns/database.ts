@@ -6,13 +6,18 @@ import type {
   SqlValue,
 } from '../../src/services/database.service';
 
+export interface SqlStatement {
+  sql: string;
+  parameters: SqlValue[];
+}
+
 export interface SqlJsOptions {
   /** The initial content of the database file. */
   bytes?: Uint8Array;
   /** Binds query parameters as text and null as '', as the Android library does. */
   hasAndroidBinding?: boolean;
-  /** Receives the file after each committed write, which resolves only after it. */
-  saveFile?: (bytes: Uint8Array) => Promise<void>;
+  /** Receives the writes of each commit. The committing statement resolves only after it. */
+  onCommit?: (writes: SqlStatement[]) => Promise<void>;
 }
 
 export interface SqlJsService extends DatabaseService {
@@ -25,6 +30,7 @@ const ANDROID_WRITE = /^\s*(INSERT|UPDATE|DELETE)\s/i;
 const MODIFICATION =
   /^\s*(INSERT|UPDATE|DELETE|CREATE|ALTER|DROP|VACUUM|PRAGMA user_version\s*=)/i;
 const TRANSACTION_START = /^\s*BEGIN\b/i;
+const ROLLBACK = /^\s*ROLLBACK\b/i;
 const TRANSACTION_END = /^\s*(COMMIT|ROLLBACK)\b/i;
 
 function convertToAndroidBinding(sql: string, parameters: SqlValue[]) {
@@ -62,13 +68,14 @@ function runStatement(
  */
 export function createSqlJsService(
   sqlJs: SqlJsStatic,
-  { bytes, hasAndroidBinding = false, saveFile }: SqlJsOptions = {},
+  { bytes, hasAndroidBinding = false, onCommit }: SqlJsOptions = {},
 ): SqlJsService {
   // sql.js writes into a Node Buffer instead of copying it.
   let file: Uint8Array | undefined = bytes && new Uint8Array(bytes);
   let engine = new sqlJs.Database(file);
   let isInTransaction = false;
   let isModified = false;
+  let uncommittedWrites: SqlStatement[] = [];
 
   function readFile(): Uint8Array {
     if (isInTransaction) {
@@ -88,6 +95,7 @@ export function createSqlJsService(
       engine.run('ROLLBACK');
       isInTransaction = false;
     }
+    uncommittedWrites = [];
     const previousEngine = engine;
     engine = new sqlJs.Database(readFile());
     previousEngine.close();
@@ -97,15 +105,23 @@ export function createSqlJsService(
     if (TRANSACTION_END.test(sql)) {
       isInTransaction = false;
     }
+    if (ROLLBACK.test(sql)) {
+      uncommittedWrites = [];
+    }
     const rows = runStatement(
       engine,
       sql,
       hasAndroidBinding ? convertToAndroidBinding(sql, parameters) : parameters,
     );
     isInTransaction ||= TRANSACTION_START.test(sql);
-    isModified ||= MODIFICATION.test(sql);
-    if (saveFile && isModified && !isInTransaction) {
-      await saveFile(readFile());
+    if (MODIFICATION.test(sql)) {
+      isModified = true;
+      uncommittedWrites.push({ sql, parameters });
+    }
+    if (!isInTransaction && uncommittedWrites.length > 0) {
+      const writes = uncommittedWrites;
+      uncommittedWrites = [];
+      await onCommit?.(writes);
     }
     return rows;
   }

@@ -1,7 +1,6 @@
 import { Platform } from 'react-native';
 import initSqlJs from 'sql.js';
 import { createSqlJsService } from '../../dev/standIns/database';
-import { openDatabase } from '../../src/db/openDatabase';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { queryRows } from '../support/queryRows';
 
@@ -40,13 +39,24 @@ test('a new connection starts with foreign keys off', async () => {
   ]);
 });
 
-test('the file is saved once for a transaction, and not for a read', async () => {
-  const saveFile = jest.fn().mockResolvedValue(undefined);
-  const database = await openDatabase(
-    createSqlJsService(await initSqlJs(), { saveFile }),
-  );
+test('onCommit receives committed writes, and no others', async () => {
+  const onCommit = jest.fn().mockResolvedValue(undefined);
+  const service = createSqlJsService(await initSqlJs(), { onCommit });
+  const connection = await service.openConnection();
 
-  await queryRows(database, 'SELECT * FROM place');
+  for (const sql of [
+    'BEGIN',
+    'CREATE TABLE discarded (id)',
+    'ROLLBACK',
+    'BEGIN',
+    'CREATE TABLE kept (id)',
+    'SELECT * FROM kept',
+    'COMMIT',
+  ]) {
+    await connection.execute(sql, []);
+  }
 
-  expect(saveFile).toHaveBeenCalledTimes(1);
+  expect(onCommit.mock.calls).toEqual([
+    [[{ sql: 'CREATE TABLE kept (id)', parameters: [] }]],
+  ]);
 });
