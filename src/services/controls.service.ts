@@ -13,11 +13,13 @@ export interface ScoreSliderProps {
 
 /**
  * The picker is open while it is mounted: inline on iOS, a dialog on Android.
- * The parent unmounts it after either callback. It has no maximum date.
+ * It has no maximum date.
  */
 export interface DatePickerProps {
   value: CalendarDate;
+  /** On iOS, also called while the user scrolls through months and years. */
   onSelect: (date: CalendarDate) => void;
+  /** The picker has closed itself, and the parent unmounts it. */
   onDismiss: () => void;
 }
 

@@ -26,11 +26,6 @@ export function DateField({ date, error, onChange }: DateFieldProps) {
     setIsPickerOpen(!isPickerOpen);
   }
 
-  function selectDate(selectedDate: CalendarDate) {
-    setIsPickerOpen(false);
-    onChange(selectedDate);
-  }
-
   return (
     <View style={styles.field}>
       <View style={styles.row}>
@@ -50,7 +45,7 @@ export function DateField({ date, error, onChange }: DateFieldProps) {
       {isPickerOpen && (
         <DatePicker
           value={date}
-          onSelect={selectDate}
+          onSelect={onChange}
           onDismiss={() => setIsPickerOpen(false)}
         />
       )}

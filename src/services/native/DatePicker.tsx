@@ -15,7 +15,10 @@ function DateDialog({ value, onSelect, onDismiss }: DatePickerProps) {
     DateTimePickerAndroid.open({
       mode: 'date',
       value: toLocalNoon(value),
-      onValueChange: (_event, date) => selectDate(toCalendarDate(date)),
+      onValueChange: (_event, date) => {
+        selectDate(toCalendarDate(date));
+        dismiss();
+      },
       onDismiss: () => dismiss(),
       onError: () => dismiss(),
     });
