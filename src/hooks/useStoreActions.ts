@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import {
   STORE_MESSAGES,
   type StoreMessage,
@@ -46,50 +46,48 @@ function describeRestoredPlan(plan: Plan | null): StoreMessage {
       };
 }
 
-interface StoreRequest {
-  action: StoreAction;
-  /** Resolves to the message for the user, if there is one. */
-  run: () => Promise<StoreMessage | void>;
-}
-
-/** Runs one store dialog at a time. `onMessage` is not called after the caller unmounts. */
+/** Runs one store dialog at a time, and passes its result to `onMessage`. */
 export function useStoreActions(onMessage: (message: StoreMessage) => void) {
   const store = useEntitlementStore();
-  const mutation = useMutation({
-    mutationFn: ({ run }: StoreRequest) => run(),
-  });
-  const sendRequest = useSingleFlight((request: StoreRequest) =>
-    mutation.mutateAsync(request, {
-      onSuccess: message => message && onMessage(message),
-    }),
+  const [activeAction, setActiveAction] = useState<StoreAction | null>(null);
+  const [latestMessage, setLatestMessage] = useState<StoreMessage | null>(null);
+
+  const runAction = useSingleFlight(
+    async (
+      action: StoreAction,
+      showDialog: () => Promise<StoreMessage | void>,
+    ) => {
+      setActiveAction(action);
+      setLatestMessage(null);
+      const message = await showDialog();
+      setActiveAction(null);
+      if (message) {
+        setLatestMessage(message);
+        onMessage(message);
+      }
+    },
   );
 
   return {
-    activeAction: mutation.isPending ? mutation.variables.action : null,
+    activeAction,
     /** The result of the latest action, until another starts. */
-    latestMessage: mutation.data ?? null,
+    latestMessage,
     purchasePlan: (plan: Plan) =>
-      sendRequest({
-        action: 'purchase',
-        run: () =>
-          store
-            .purchasePlan(plan)
-            .catch(error => describeError(error, PURCHASE_REFUSALS)),
-      }),
+      runAction('purchase', () =>
+        store
+          .purchasePlan(plan)
+          .catch(error => describeError(error, PURCHASE_REFUSALS)),
+      ),
     restorePurchases: () =>
-      sendRequest({
-        action: 'restore',
-        run: () =>
-          store.restorePurchases().then(
-            ({ plan }) => describeRestoredPlan(plan),
-            error => describeError(error, RESTORE_REFUSALS),
-          ),
-      }),
+      runAction('restore', () =>
+        store.restorePurchases().then(
+          ({ plan }) => describeRestoredPlan(plan),
+          error => describeError(error, RESTORE_REFUSALS),
+        ),
+      ),
     manageSubscription: () =>
-      sendRequest({
-        action: 'manage',
-        run: () =>
-          store.manageSubscription().catch(() => STORE_MESSAGES.manageFailed),
-      }),
+      runAction('manage', () =>
+        store.manageSubscription().catch(() => STORE_MESSAGES.manageFailed),
+      ),
   };
 }
