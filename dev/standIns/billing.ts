@@ -91,7 +91,7 @@ export function createEntitlement(plan: Plan | null): Entitlement {
   };
 }
 
-function createOffer(plan: Plan, price: number): PlanOffer {
+export function createOffer(plan: Plan, price: number): PlanOffer {
   return {
     plan,
     price,

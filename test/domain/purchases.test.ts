@@ -1,8 +1,8 @@
+import { createOffer } from '../../dev/standIns/billing';
 import {
   calculateAnnualSaving,
   FREE_ENTITLEMENT,
   type Plan,
-  type PlanOffer,
 } from '../../src/domain/plans';
 import {
   deriveEntitlement,
@@ -21,16 +21,6 @@ function createPurchase(
     purchasedAtMs: NOW.getTime(),
     isRenewing: plan !== 'lifetime',
     ...overrides,
-  };
-}
-
-function createOffer(plan: Plan, price: number): PlanOffer {
-  return {
-    plan,
-    price,
-    displayPrice: `£${price}`,
-    currencyCode: 'GBP',
-    freeTrial: null,
   };
 }
 

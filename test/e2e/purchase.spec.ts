@@ -1,3 +1,4 @@
+import { openTab, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('a purchase continues to the blocked visit and survives a reload', async ({
@@ -6,12 +7,12 @@ test('a purchase continues to the blocked visit and survives a reload', async ({
 }) => {
   await openApp({ dataset: 'sample', plan: 'free' });
 
-  await page.getByRole('button', { name: 'New visit', exact: true }).click();
+  await pressButton(page, 'New visit');
   await expect(page.getByText('You’ve used your 3 free visits.')).toBeVisible();
-  await page.getByRole('button', { name: 'Buy Annual' }).click();
+  await pressButton(page, 'Buy Annual');
   await expect(page.getByText('Where did you eat?')).toBeVisible();
 
   await openApp({ billing: 'unreachable' });
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await expect(page.getByText('Annual', { exact: true })).toBeVisible();
 });
