@@ -14,11 +14,11 @@ export type MapPalette = typeof LIGHT_MAP_PALETTE;
 export const MAP_PALETTES: Record<ColorScheme, MapPalette> = {
   light: LIGHT_MAP_PALETTE,
   dark: {
-    land: '#24211E',
-    water: '#14242F',
-    park: '#213023',
-    street: '#3A3631',
-    boundary: '#48433D',
+    land: '#1A1816',
+    water: '#122634',
+    park: '#1B2A1E',
+    street: '#302C28',
+    boundary: '#423D37',
     markerOutline: '#0C0B0A',
   },
 };

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit/math';
 import Supercluster from 'supercluster';
 import { getCoordinates } from './places';
 import { fitRegion, getRegionBounds } from './regions';
-import type { Coordinates, MapRegion, PlaceSummary } from './types';
+import type { Coordinates, MapRegion, Place, PlaceSummary } from './types';
 
 /** Each marker is a native view, and more than this make panning stutter. */
 export const MAX_MARKER_COUNT = 150;
@@ -16,14 +16,16 @@ const OVERSCAN_SCALE = 1.4;
 /** Keeps a rounding error in the map's reported region from undoing an expansion. */
 const EXPANSION_ZOOM_MARGIN = 0.25;
 
+export type PlaceLocation = Pick<Place, 'id' | 'latitude' | 'longitude'>;
+
 export interface MapViewport {
   region: MapRegion;
   width: number;
   height: number;
 }
 
-export type MapItem = { coordinates: Coordinates } & (
-  | { kind: 'place'; place: PlaceSummary }
+export type MapItem<Entry = PlaceSummary> = { coordinates: Coordinates } & (
+  | { kind: 'place'; place: Entry }
   | { kind: 'cluster'; clusterId: number; placeCount: number }
 );
 
@@ -31,11 +33,16 @@ export type MapItem = { coordinates: Coordinates } & (
 export type ClusterExpansion =
   { kind: 'region'; region: MapRegion } | { kind: 'list'; placeIds: string[] };
 
-export type ClusterIndex = Supercluster<{ place: PlaceSummary }, object>;
+export type ClusterIndex<Entry = PlaceLocation> = Supercluster<
+  { place: Entry },
+  object
+>;
 
 /** Ignores the `places` that have no pin. */
-export function createClusterIndex(places: PlaceSummary[]): ClusterIndex {
-  const index: ClusterIndex = new Supercluster({
+export function createClusterIndex<Entry extends PlaceLocation>(
+  places: Entry[],
+): ClusterIndex<Entry> {
+  const index: ClusterIndex<Entry> = new Supercluster({
     extent: TILE_SIZE,
     radius: CLUSTER_RADIUS,
     maxZoom: MAX_CLUSTER_ZOOM,
@@ -76,10 +83,10 @@ function toCoordinates([longitude = 0, latitude = 0]: number[]): Coordinates {
 }
 
 /** Returns at most `MAX_MARKER_COUNT` places and clusters. */
-export function listVisibleItems(
-  index: ClusterIndex,
+export function listVisibleItems<Entry>(
+  index: ClusterIndex<Entry>,
   viewport: MapViewport,
-): MapItem[] {
+): MapItem<Entry>[] {
   const { region } = viewport;
   const bounds = getRegionBounds({
     ...region,

@@ -1,4 +1,8 @@
-import { listMapPlaces } from '../../src/db/repositories/map.repository';
+import { range } from 'es-toolkit/math';
+import {
+  listPlaceLocations,
+  listYearSummaries,
+} from '../../src/db/repositories/map.repository';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { createLog } from '../support/logBuilders';
 
@@ -14,20 +18,46 @@ const LOG = createLog([
   { name: 'Kiosk' },
 ]);
 
-test('lists the places of a year with the visits and scores of that year', async () => {
+const PLACE_IDS = LOG.places.map(place => place.id);
+
+test('locates only the places visited in a year', async () => {
   const database = await createTestDatabase({ log: LOG });
 
-  expect(await listMapPlaces(database, 2026)).toMatchObject([
+  expect(await listPlaceLocations(database, 2026)).toEqual([
+    { id: PLACE_IDS[0], latitude: null, longitude: null },
+  ]);
+});
+
+test('locates every place for all years, visited or not', async () => {
+  const database = await createTestDatabase({ log: LOG });
+
+  expect(await listPlaceLocations(database, null)).toHaveLength(3);
+});
+
+test('summarises a place by the visits of one year', async () => {
+  const database = await createTestDatabase({ log: LOG });
+
+  expect(
+    await listYearSummaries(database, 2026, PLACE_IDS.slice(0, 1)),
+  ).toMatchObject([
     { name: 'Noodle Corner', visitCount: 1, scores: { food: 10 } },
   ]);
 });
 
-test('lists every place for all years, most visited first', async () => {
+test('summarises places over all years, most visited first', async () => {
   const database = await createTestDatabase({ log: LOG });
 
-  expect(await listMapPlaces(database, null)).toMatchObject([
+  expect(await listYearSummaries(database, null, PLACE_IDS)).toMatchObject([
     { name: 'Noodle Corner', visitCount: 2, scores: { food: 7 } },
     { name: 'Salt Shed', visitCount: 1, scores: null },
     { name: 'Kiosk', visitCount: 0, scores: null },
   ]);
+});
+
+test('summarises more places than one statement can bind', async () => {
+  const log = createLog(range(1200).map(() => ({})));
+  const database = await createTestDatabase({ log });
+  const placeIds = log.places.map(place => place.id);
+
+  expect(await listYearSummaries(database, 2026, placeIds)).toHaveLength(1200);
 });

@@ -8,7 +8,7 @@ import {
 } from '../../src/domain/clusters';
 import { getStreetRegion } from '../../src/domain/places';
 import { WORLD_REGION } from '../../src/domain/regions';
-import type { Coordinates, PlaceSummary } from '../../src/domain/types';
+import type { Coordinates } from '../../src/domain/types';
 
 const PHONE = { width: 390, height: 844 };
 const TABLET = { width: 1366, height: 1024 };
@@ -17,16 +17,10 @@ const LEEDS = { latitude: 53.8, longitude: -1.55 };
 
 function createIndex(pins: (Coordinates | null)[]): ClusterIndex {
   return createClusterIndex(
-    pins.map((pin, index): PlaceSummary => ({
+    pins.map((pin, index) => ({
       id: `place-${index}`,
-      name: `Place ${index}`,
-      address: null,
-      locality: null,
       latitude: pin?.latitude ?? null,
       longitude: pin?.longitude ?? null,
-      visitCount: 1,
-      lastVisitDate: '2026-03-05',
-      scores: null,
     })),
   );
 }

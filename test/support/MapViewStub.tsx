@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { useImperativeHandle, useState } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import type { Coordinates, MapRegion } from '../../src/domain/types';
@@ -42,6 +42,7 @@ function MapStub({ ref, snapshot, ...props }: MapStubProps) {
     showsUserLocation: props.showsUserLocation ?? false,
     onMapPress: props.onPress,
     onPinDragEnd: props.onPinDragEnd,
+    onMapConstrain: changeRegion,
     onMapMove(nextRegion: MapRegion) {
       props.onGestureStart?.();
       changeRegion(nextRegion);
@@ -96,7 +97,11 @@ export function getMapState(): {
 }
 
 async function fireMapEvent(eventName: string, ...parameters: unknown[]) {
-  fireEvent(await screen.findByTestId('map'), eventName, ...parameters);
+  await fireEventAsync(
+    await screen.findByTestId('map'),
+    eventName,
+    ...parameters,
+  );
 }
 
 export function pressMap(coordinates: Coordinates, name?: string) {
@@ -105,6 +110,11 @@ export function pressMap(coordinates: Coordinates, name?: string) {
 
 export function dragPin(coordinates: Coordinates) {
   return fireMapEvent('pinDragEnd', coordinates);
+}
+
+/** Reports `region` as the map does when it cannot show the requested one. */
+export function constrainMap(region: MapRegion) {
+  return fireMapEvent('mapConstrain', region);
 }
 
 export function moveMap(region: MapRegion) {

@@ -1,32 +1,65 @@
+import { chunk, orderBy } from 'es-toolkit/array';
+import type { PlaceLocation } from '../../domain/clusters';
 import type { MapRegion, PlaceSummary } from '../../domain/types';
 import { readAppState, writeAppState } from '../appState';
 import type { Database } from '../database';
 import {
+  createYearFilter,
   PLACE_SUMMARY_COLUMNS,
   selectPlaceStatistics,
   toPlaceSummary,
   type PlaceSummaryRow,
 } from '../scoreQueries';
-import { listYearPlaces } from './insights.repository';
+import { createPlaceholders } from '../statements';
 
-/**
- * Returns the places visited in `year` with that year's figures, or every place
- * if `year` is null. The most visited come first.
- */
-export function listMapPlaces(
+/** Each id is bound twice, within SQLite's limit of 999 parameters. */
+const IDS_PER_STATEMENT = 400;
+
+/** Returns the places visited in `year`, or every place if `year` is null. */
+export function listPlaceLocations(
   database: Database,
   year: number | null,
+): Promise<PlaceLocation[]> {
+  const filter = year === null ? null : createYearFilter(year);
+  return database.runExclusive(session =>
+    session.query<PlaceLocation>(
+      `SELECT id, latitude, longitude FROM place
+       ${filter ? `WHERE id IN (SELECT place_id FROM visit WHERE ${filter.condition})` : ''}`,
+      filter?.parameters,
+    ),
+  );
+}
+
+/**
+ * Returns the existing `placeIds` with their figures for `year`, or for all
+ * years if it is null. The most visited come first.
+ */
+export function listYearSummaries(
+  database: Database,
+  year: number | null,
+  placeIds: string[],
 ): Promise<PlaceSummary[]> {
-  if (year !== null) {
-    return listYearPlaces(database, year);
-  }
+  const filter =
+    year === null ? { condition: '1', parameters: [] } : createYearFilter(year);
   return database.runExclusive(async session => {
-    const rows = await session.query<PlaceSummaryRow>(
-      `SELECT ${PLACE_SUMMARY_COLUMNS} FROM place
-       LEFT JOIN (${selectPlaceStatistics('1')}) ON placeId = place.id
-       ORDER BY visitCount DESC, name_key, place.id`,
+    const batches: PlaceSummaryRow[][] = [];
+    for (const ids of chunk(placeIds, IDS_PER_STATEMENT)) {
+      const idList = `(${createPlaceholders(ids.length)})`;
+      const condition = `visit.place_id IN ${idList} AND ${filter.condition}`;
+      batches.push(
+        await session.query<PlaceSummaryRow>(
+          `SELECT ${PLACE_SUMMARY_COLUMNS} FROM place
+           LEFT JOIN (${selectPlaceStatistics(condition)}) ON placeId = place.id
+           WHERE place.id IN ${idList}`,
+          [...ids, ...filter.parameters, ...ids],
+        ),
+      );
+    }
+    return orderBy(
+      batches.flat().map(toPlaceSummary),
+      ['visitCount', 'name'],
+      ['desc', 'asc'],
     );
-    return rows.map(toPlaceSummary);
   });
 }
 

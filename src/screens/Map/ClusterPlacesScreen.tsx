@@ -5,21 +5,20 @@ import { PlaceRow } from '../../components/PlaceRow';
 import { QueryView } from '../../components/QueryView';
 import { RowList } from '../../components/RowList';
 import type { ScreenProps } from '../../navigation/types';
-import { useMapPlaces } from './hooks/useMapPlaces';
+import { useYearSummaries } from './hooks/useMapPlaces';
 
 /** Lists places so close together that no zoom level separates their pins. */
 export function ClusterPlacesScreen({
   navigation,
   route,
 }: ScreenProps<'ClusterPlaces'>) {
-  const query = useMapPlaces(route.params.year);
-  const placeIds = new Set(route.params.placeIds);
+  const query = useYearSummaries(route.params.year, route.params.placeIds);
 
   return (
     <QueryView query={query}>
-      {({ places }) => (
+      {places => (
         <RowList
-          data={places.filter(place => placeIds.has(place.id))}
+          data={places}
           keyExtractor={place => place.id}
           renderRow={place => (
             <PlaceRow
@@ -33,7 +32,7 @@ export function ClusterPlacesScreen({
             <EmptyState
               icon={faLocationDot}
               title="No places here"
-              message="These places are no longer on this map."
+              message="These places have been deleted."
             >
               <Button label="Back to map" onPress={navigation.goBack} />
             </EmptyState>

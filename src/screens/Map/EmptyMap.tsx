@@ -38,7 +38,7 @@ export function EmptyMap({ year, places, onSelectYear }: EmptyMapProps) {
           <EmptyState
             icon={faMapLocationDot}
             title={year === null ? 'No visits yet' : 'No visits in this year'}
-            message="Log a visit and its place appears on your map."
+            message="Log a visit to pin its place here."
           >
             {latestYear !== undefined && (
               <Button

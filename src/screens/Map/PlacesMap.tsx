@@ -6,6 +6,7 @@ import {
   View,
   type LayoutChangeEvent,
 } from 'react-native';
+import { QueryView } from '../../components/QueryView';
 import { useServices } from '../../contexts/ServicesContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import {
@@ -15,8 +16,8 @@ import {
 } from '../../domain/clusters';
 import type { MapPadding } from '../../services/map.service';
 import { useFittedMap } from './hooks/useFittedMap';
-import type { MapPlaces } from './hooks/useMapPlaces';
-import { getMarkerId, toMarker } from './markers';
+import { useYearSummaries, type MapPlaces } from './hooks/useMapPlaces';
+import { createMarkers, getMarkerId } from './markers';
 
 interface PlacesMapProps extends MapPlaces {
   padding: MapPadding;
@@ -26,13 +27,17 @@ interface PlacesMapProps extends MapPlaces {
 export function PlacesMap({ year, places, padding }: PlacesMapProps) {
   const navigation = useNavigation();
   const { MapView } = useServices();
-  const { colorScheme } = useTheme();
+  const { colors, colorScheme } = useTheme();
   const { region, showRegion, mapProps } = useFittedMap({ year, places });
   const { width, height } = useWindowDimensions();
   const [size, setSize] = useState({ width, height });
   const index = useMemo(() => createClusterIndex(places), [places]);
   const viewport = { region, ...size };
   const items = listVisibleItems(index, viewport);
+  const summaries = useYearSummaries(
+    year,
+    items.flatMap(item => (item.kind === 'place' ? item.place.id : [])),
+  );
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A hidden tab has no size.
@@ -65,12 +70,22 @@ export function PlacesMap({ year, places, padding }: PlacesMapProps) {
         colorScheme={colorScheme}
         isInteractive
         padding={padding}
-        markers={items.map(item => toMarker(item, year))}
+        markers={createMarkers(items, summaries.data ?? [], year)}
         onMarkerPress={handleMarkerPress}
         onCalloutPress={placeId =>
           navigation.navigate('PlaceDetail', { placeId })
         }
       />
+      {summaries.isError && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            { backgroundColor: colors.background },
+          ]}
+        >
+          <QueryView query={summaries}>{() => null}</QueryView>
+        </View>
+      )}
     </View>
   );
 }

@@ -7,10 +7,9 @@ import { PlaceRow } from '../../components/PlaceRow';
 import { QueryView } from '../../components/QueryView';
 import { RowList } from '../../components/RowList';
 import { SPACING } from '../../constants/theme.constants';
-import { getCoordinates } from '../../domain/places';
 import { useAddPin } from '../../hooks/useAddPin';
 import type { ScreenProps } from '../../navigation/types';
-import { useMapPlaces } from './hooks/useMapPlaces';
+import { useUnpinnedPlaces } from './hooks/useMapPlaces';
 
 export function UnpinnedPlacesScreen({
   navigation,
@@ -18,15 +17,14 @@ export function UnpinnedPlacesScreen({
     params: { year },
   },
 }: ScreenProps<'UnpinnedPlaces'>) {
-  const query = useMapPlaces(year);
+  const query = useUnpinnedPlaces(year);
   const addPin = useAddPin();
   const yearText = year === null ? '' : ` from ${year}`;
 
   return (
     <QueryView query={query}>
-      {({ places }) => {
-        const unpinnedPlaces = places.filter(place => !getCoordinates(place));
-        return unpinnedPlaces.length === 0 ? (
+      {places =>
+        places.length === 0 ? (
           <EmptyState
             icon={faCheck}
             title="All on the map"
@@ -36,7 +34,7 @@ export function UnpinnedPlacesScreen({
           </EmptyState>
         ) : (
           <RowList
-            data={unpinnedPlaces}
+            data={places}
             keyExtractor={place => place.id}
             header={
               <AppText color="textMuted" style={styles.introduction}>
@@ -55,8 +53,8 @@ export function UnpinnedPlacesScreen({
               />
             )}
           />
-        );
-      }}
+        )
+      }
     </QueryView>
   );
 }

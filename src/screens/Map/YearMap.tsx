@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layoutStyles } from '../../components/layoutStyles';
 import { MapOfflineNotice } from '../../components/MapOfflineNotice';
+import { NEW_VISIT_BUTTON_CLEARANCE } from '../../components/NewVisitButton';
 import { QueryView } from '../../components/QueryView';
 import { YearSelector } from '../../components/YearSelector';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme.constants';
@@ -23,7 +24,11 @@ export function YearMap() {
   const query = useMapPlaces(year);
   const hasPins = query.data?.places.some(getCoordinates) ?? false;
   const controlsTop = insets.top + SPACING.md;
-  const padding = { top: controlsTop + MIN_TOUCH_SIZE, bottom: tabBarHeight };
+  const padding = {
+    top: controlsTop + MIN_TOUCH_SIZE,
+    // The New visit button covers neither a fitted pin nor the attribution.
+    bottom: tabBarHeight + NEW_VISIT_BUTTON_CLEARANCE - SPACING.lg,
+  };
 
   return (
     <View style={layoutStyles.fill}>

@@ -1,11 +1,13 @@
-import type { MapItem } from '../../domain/clusters';
+import { keyBy } from 'es-toolkit/array';
+import type { MapItem, PlaceLocation } from '../../domain/clusters';
 import { formatVisitCount } from '../../domain/places';
 import { formatOverallScore } from '../../domain/scores';
 import { formatCount, formatInteger } from '../../domain/text';
+import type { PlaceSummary } from '../../domain/types';
 import type { MapMarker } from '../../services/map.service';
 
 /** A place's marker has the id of the place. */
-export function getMarkerId(item: MapItem): string {
+export function getMarkerId(item: MapItem<PlaceLocation>): string {
   return item.kind === 'place' ? item.place.id : `cluster-${item.clusterId}`;
 }
 
@@ -32,4 +34,20 @@ export function toMarker(item: MapItem, year: number | null): MapMarker {
       description: year === null ? visits : `${visits} in ${year}`,
     },
   };
+}
+
+/** Omits a place until `summaries` includes it. */
+export function createMarkers(
+  items: MapItem<PlaceLocation>[],
+  summaries: PlaceSummary[],
+  year: number | null,
+): MapMarker[] {
+  const summariesById = keyBy(summaries, summary => summary.id);
+  return items.flatMap(item => {
+    if (item.kind === 'cluster') {
+      return toMarker(item, year);
+    }
+    const place = summariesById[item.place.id];
+    return place ? toMarker({ ...item, place }, year) : [];
+  });
 }

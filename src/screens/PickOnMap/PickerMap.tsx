@@ -102,6 +102,7 @@ export function PickerMap({
 const styles = StyleSheet.create({
   container: {
     flex: 1,
+    justifyContent: 'space-between',
     minHeight: 3 * FORM_OVERLAP,
     marginBottom: -FORM_OVERLAP,
     overflow: 'hidden',
@@ -114,9 +115,9 @@ const styles = StyleSheet.create({
   },
   // Raised above the provider's attribution, which sits along the bottom edge.
   buttons: {
-    position: 'absolute',
-    right: SPACING.lg,
-    bottom: FORM_OVERLAP + SPACING.xxl,
+    alignSelf: 'flex-end',
+    marginRight: SPACING.lg,
+    marginBottom: FORM_OVERLAP + SPACING.xxl,
     borderRadius: RADII.full,
     boxShadow: FLOATING_SHADOW,
   },

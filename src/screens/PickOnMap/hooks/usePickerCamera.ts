@@ -14,10 +14,7 @@ export type LocationStatus = 'idle' | 'locating' | 'denied' | 'unavailable';
  * Centres the picker's map on the device unless it opens on a pin, and stores
  * its region on close unless that could reveal the device's position.
  */
-export function usePickerCamera(
-  initialRegion: MapRegion,
-  opensOnPin: boolean,
-) {
+export function usePickerCamera(initialRegion: MapRegion, opensOnPin: boolean) {
   const database = useDatabase();
   const { location } = useServices();
   const mapRef = useRef<MapHandle>(null);
