@@ -110,6 +110,16 @@ describe('with location granted', () => {
     expect(containsDevicePosition(database.exportFile())).toBe(false);
   });
 
+  test('stores the position as the pin of a place that the user saves there', async () => {
+    const { database } = await renderApp({ location: DEVICE_POSITION });
+    await openPicker();
+
+    await pressMap(DEVICE_POSITION);
+    await savePickedPlace();
+
+    expect(containsDevicePosition(database.exportFile())).toBe(true);
+  });
+
   test('stores only the region around the pin when its place is saved', async () => {
     const { database } = await renderApp({ location: DEVICE_POSITION });
     await openPicker();
@@ -203,7 +213,8 @@ describe('with location denied', () => {
 
 describe('a position that never arrives', () => {
   beforeEach(() => {
-    jest.useFakeTimers();
+    // Testing Library's cleanup never settles if these two are faked.
+    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
   });
 
   afterEach(() => {

@@ -235,7 +235,8 @@ test('asks before discarding typed text', async () => {
 
 describe('a lookup that never replies', () => {
   beforeEach(() => {
-    jest.useFakeTimers();
+    // Testing Library's cleanup never settles if these two are faked.
+    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
   });
 
   afterEach(() => {
