@@ -118,6 +118,14 @@ describe('a valid backup', () => {
 });
 
 describe('a refused file', () => {
+  test('names the encoding of a backup that was saved as Windows-1252', async () => {
+    const text = Buffer.from(FIXTURE_TEXT, 'latin1').toString('utf8');
+
+    expect((await getRefusal(createPickedFile(text)))?.message).toContain(
+      'UTF-8',
+    );
+  });
+
   test.each([
     ['empty', '', 'This file is empty'],
     [
@@ -218,6 +226,18 @@ describe('a refused file', () => {
 });
 
 describe('createBackupFile', () => {
+  test('writes the replacement character so that it restores', async () => {
+    const places = [{ ...FIXTURE_LOG.places[0]!, name: 'Caf\uFFFD' }];
+    const { text } = createBackupFile(
+      { places, visits: [], dishes: [] },
+      new Date(),
+    );
+
+    expect((await readBackup(createPickedFile(text))).log.places).toEqual(
+      places,
+    );
+  });
+
   test('writes the header and the records, and nothing else', () => {
     const { text } = createBackupFile(
       FIXTURE_LOG,

@@ -2,7 +2,12 @@ import * as v from 'valibot';
 import type { Log, Timestamp } from '../../domain/types';
 import type { PickedFile } from '../../services/file.service';
 import { BackupError } from './BackupError';
-import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_BYTE_COUNT } from './format';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  MAX_BACKUP_BYTE_COUNT,
+  REPLACEMENT_CHARACTER,
+} from './format';
 import type { ProgressListener } from './progress';
 import { contentSchema, formatSchema, versionSchema } from './schemas';
 import { validateLog } from './validateLog';
@@ -19,6 +24,9 @@ async function readJson(file: PickedFile): Promise<unknown> {
   const text = await file.readText().catch(() => {
     throw new BackupError({ kind: 'unreadable' });
   });
+  if (text.includes(REPLACEMENT_CHARACTER)) {
+    throw new BackupError({ kind: 'unreadable' });
+  }
   // `trim` also removes a byte order mark, which `JSON.parse` rejects.
   const json = text.trim();
   if (json === '') {
