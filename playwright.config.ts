@@ -20,7 +20,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   webServer: {
-    command: `npm run dev -- --port ${port} --strictPort`,
+    // Vite runs one server for each mode, so this one can run beside `npm run dev`.
+    command: `npm run dev -- --mode test --port ${port} --strictPort`,
     url: baseURL,
     reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
   },

@@ -41,3 +41,18 @@ body {
   display: flex !important;
   visibility: hidden;
 }
+
+/* The navigator's web header is taller than a native one, and does not inset its actions. */
+#root div:has(> div > div > h1[aria-level='1']) {
+  height: auto !important;
+}
+
+#root div:has(> div > h1[aria-level='1']) {
+  flex: none;
+  height: 48px;
+  padding-inline: 8px;
+}
+
+#root div:has(> div > h1[aria-level='1']) [aria-label$='back'] {
+  margin-inline-start: -6px;
+}

@@ -3,7 +3,7 @@ import { openVisitForm, pressButton } from '../support/actions';
 import { fillField, FRESH_INSTALL, PRO_SAMPLE, type Scene } from './scene';
 
 const LONG_NAME =
-  'Ресторан «Пельменная №1» 一風堂 ร้านข้าวมันไก่ and the Very Long Family Dining Rooms';
+  'Ресторан «Пельменная №1» 一風堂 ร้านข้าวมันไก่ and the Very Long Family Dining Room';
 
 function openPlace(page: Page) {
   return pressButton(page, /Noodle Corner/);

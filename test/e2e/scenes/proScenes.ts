@@ -57,7 +57,7 @@ export const PRO_SCENES: Scene[] = [
     name: 'map',
     parameters: PRO_SAMPLE,
     open: page => openPreviousYear(page, 'Map'),
-    readyText: 'not on map',
+    readyText: /^\d\.\d$/,
   },
   {
     name: 'map-offline',
@@ -69,7 +69,8 @@ export const PRO_SCENES: Scene[] = [
     name: 'map-unpinned-places',
     parameters: PRO_SAMPLE,
     async open(page) {
-      await openPreviousYear(page, 'Map');
+      await openTab(page, 'Map');
+      await pressButton(page, 'All years');
       await pressButton(page, /not on map/);
     },
     readyText: 'Add pin',
