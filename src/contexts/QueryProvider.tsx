@@ -1,7 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 
-const UNUSED_QUERY_LIFETIME_MS = 30_000;
+const UNUSED_DATA_LIFETIME_MS = 30_000;
 
 /** The data is local: it changes only through mutations, and needs no network. */
 function createQueryClient(): QueryClient {
@@ -10,10 +10,10 @@ function createQueryClient(): QueryClient {
       queries: {
         networkMode: 'always',
         staleTime: Infinity,
-        gcTime: UNUSED_QUERY_LIFETIME_MS,
+        gcTime: UNUSED_DATA_LIFETIME_MS,
         retry: false,
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: UNUSED_DATA_LIFETIME_MS },
     },
   });
 }
