@@ -11,6 +11,12 @@ import { MAP_IMAGE_SIZE } from '../../../export/yearDocument';
 import type { MapMarker } from '../../../services/map.service';
 import { toMarker } from '../../Map/markers';
 
+/** Larger than the image, so that clusters are tight and each marker is near its places. */
+const CLUSTER_VIEWPORT_SIZE = {
+  width: MAP_IMAGE_SIZE.width * 8,
+  height: MAP_IMAGE_SIZE.height * 8,
+};
+
 /** A snapshot draws only image markers, so a cluster looks like one place. */
 function toImageMarker(item: MapItem): MapMarker {
   const { id, coordinates, accessibilityLabel } = toMarker(item, null);
@@ -36,7 +42,7 @@ export function useSnapshotMarkers(
     [needsClusters, places],
   );
   const items = index
-    ? listVisibleItems(index, { region, ...MAP_IMAGE_SIZE })
+    ? listVisibleItems(index, { region, ...CLUSTER_VIEWPORT_SIZE })
     : pins;
   return items.map(toImageMarker);
 }
