@@ -1,11 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
-import { ListRow } from '../../components/ListRow';
-import { ScoreRing } from '../../components/ScoreRing';
+import { RankedDishRow } from '../../components/RankedDishRow';
 import { SectionTitle } from '../../components/Titles';
 import { formatDishCaption } from '../../domain/insights';
 import type { RankedDish } from '../../domain/types';
@@ -13,7 +10,6 @@ import type { RankedDish } from '../../domain/types';
 const MAX_ROW_COUNT = 5;
 
 export function TopDishes({ dishes }: { dishes: RankedDish[] }) {
-  const navigation = useNavigation();
   return (
     <>
       <SectionTitle>
@@ -30,24 +26,10 @@ export function TopDishes({ dishes }: { dishes: RankedDish[] }) {
         {dishes.slice(0, MAX_ROW_COUNT).map((dish, index) => (
           <Fragment key={`${dish.placeId} ${dish.name}`}>
             {index > 0 && <Divider />}
-            <ListRow
-              title={dish.name}
+            <RankedDishRow
+              dish={dish}
+              rank={index + 1}
               caption={formatDishCaption(dish)}
-              leading={
-                <AppText
-                  variant="section"
-                  color={index === 0 ? 'accent' : 'textMuted'}
-                  style={styles.rank}
-                >
-                  {index + 1}
-                </AppText>
-              }
-              trailing={<ScoreRing scores={dish.scores} size="small" />}
-              onPress={() =>
-                navigation.navigate('VisitDetail', {
-                  visitId: dish.latestVisitId,
-                })
-              }
             />
           </Fragment>
         ))}
@@ -55,7 +37,3 @@ export function TopDishes({ dishes }: { dishes: RankedDish[] }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  rank: { minWidth: 16 },
-});
