@@ -27,6 +27,7 @@ export const CREATE_LOG = [
   )`,
   'CREATE INDEX visit_by_place ON visit (place_id, date, created_at, id)',
   'CREATE INDEX visit_by_date ON visit (date, created_at, id, place_id)',
+  'CREATE INDEX visit_search_by_place ON visit (place_id, search_key)',
 
   `CREATE TABLE dish (
     id TEXT NOT NULL UNIQUE,

@@ -42,10 +42,11 @@ function createSearchFilter(
       parameters: words,
     };
   }
+  // EXISTS stops at a place's first matching visit, and AND at its first missing word.
   return {
     conditions: words.map(
-      () => `(instr(search_key, ?)
-        OR id IN (SELECT place_id FROM visit WHERE instr(visit.search_key, ?)))`,
+      () => `(instr(search_key, ?) OR EXISTS (
+        SELECT 1 FROM visit WHERE place_id = place.id AND instr(visit.search_key, ?)))`,
     ),
     parameters: words.flatMap(word => [word, word]),
   };
