@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { ScoreRing } from '../../components/ScoreRing';
 import { formatFullDate } from '../../domain/dates';
@@ -6,7 +7,7 @@ import { calculateAverageScores } from '../../domain/scores';
 import { joinCaption } from '../../domain/text';
 import type { VisitWithDishes } from '../../domain/types';
 
-export function VisitRow({ visit }: { visit: VisitWithDishes }) {
+function UnmemoizedVisitRow({ visit }: { visit: VisitWithDishes }) {
   const navigation = useNavigation();
   const dishNames = visit.dishes.map(dish => dish.name).join(', ');
   return (
@@ -23,3 +24,6 @@ export function VisitRow({ visit }: { visit: VisitWithDishes }) {
     />
   );
 }
+
+/** Memoised, because the list re-renders on each page load and change of focus. */
+export const VisitRow = memo(UnmemoizedVisitRow);

@@ -14,10 +14,12 @@ import { SearchField } from '../../components/SearchField';
 import { ScreenTitle } from '../../components/Titles';
 import { SPACING } from '../../constants/theme.constants';
 import type { LogCounts } from '../../db/repositories/log.repository';
+import { getToday } from '../../domain/dates';
 import type { PlaceListItem, PlaceSort } from '../../domain/search';
 import { formatCount, joinCaption } from '../../domain/text';
 import { useConfirmedPlaceDeletion } from '../../hooks/useConfirmedPlaceDeletion';
 import { usePlaceList } from '../../hooks/usePlaces';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useStartVisit } from '../../hooks/useStartVisit';
 import { DraftBanner } from './DraftBanner';
 import { SortChips } from './SortChips';
@@ -40,10 +42,17 @@ export function PlaceList({ counts }: { counts: LogCounts }) {
   const [sort, setSort] = useState<PlaceSort>('recent');
   const query = usePlaceList({ sort, searchText, searchScope: 'log' });
   const { startVisit } = useStartVisit();
-  const deletePlace = useConfirmedPlaceDeletion();
+  const openPlace = useStableCallback((place: PlaceListItem) =>
+    navigation.navigate('PlaceDetail', { placeId: place.id }),
+  );
+  const startVisitAtPlace = useStableCallback((place: PlaceListItem) =>
+    startVisit(place.id),
+  );
+  const deletePlace = useStableCallback(useConfirmedPlaceDeletion());
   const openRowRef = useRef<SwipeableMethods>(null);
   const listRef = useRef<FlashListRef<PlaceListItem>>(null);
   useScrollToTop(listRef);
+  const today = getToday();
 
   return (
     <RowList
@@ -77,13 +86,13 @@ export function PlaceList({ counts }: { counts: LogCounts }) {
       }
       renderRow={place => (
         <SwipeablePlaceRow
+          // A memoised row would still show "Today" on the next day.
+          key={today}
           place={place}
           openRowRef={openRowRef}
-          onOpen={() =>
-            navigation.navigate('PlaceDetail', { placeId: place.id })
-          }
-          onNewVisit={() => startVisit(place.id)}
-          onDelete={() => deletePlace(place)}
+          onOpen={openPlace}
+          onNewVisit={startVisitAtPlace}
+          onDelete={deletePlace}
         />
       )}
       ListEmptyComponent={

@@ -1,52 +1,26 @@
-import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
-import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
-import { useEffect, useRef, type RefObject } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useEffect, useRef, type RefObject } from 'react';
+import { View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
 import { layoutStyles } from '../../components/layoutStyles';
 import { PlaceRow } from '../../components/PlaceRow';
-import { Touchable } from '../../components/Touchable';
-import { SPACING } from '../../constants/theme.constants';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { PlaceListItem } from '../../domain/search';
+import { useStableCallback } from '../../hooks/useStableCallback';
+import { ACCESSIBILITY_ACTIONS, RowActions } from './RowActions';
 import { SearchMatchLine } from './SearchMatchLine';
-
-const ACTIONS = [
-  {
-    name: 'newVisit',
-    label: 'New visit',
-    icon: faPlus,
-    fill: 'text',
-    content: 'background',
-  },
-  {
-    name: 'delete',
-    label: 'Delete',
-    icon: faTrashCan,
-    fill: 'error',
-    content: 'onAccent',
-  },
-] as const;
-
-const ACCESSIBILITY_ACTIONS = ACTIONS.map(({ name, label }) => ({
-  name,
-  label,
-}));
 
 interface SwipeablePlaceRowProps {
   place: PlaceListItem;
   /** The list's open row, which closes when another opens. */
   openRowRef: RefObject<SwipeableMethods | null>;
-  onOpen: () => void;
-  onNewVisit: () => void;
-  onDelete: () => void;
+  onOpen: (place: PlaceListItem) => void;
+  onNewVisit: (place: PlaceListItem) => void;
+  onDelete: (place: PlaceListItem) => void;
 }
 
-export function SwipeablePlaceRow({
+function UnmemoizedSwipeablePlaceRow({
   place,
   openRowRef,
   onOpen,
@@ -70,38 +44,17 @@ export function SwipeablePlaceRow({
     }
   }
 
-  function runAction(actionName: string) {
+  const runAction = useStableCallback((actionName: string) => {
     rowRef.current?.close();
     if (actionName === 'newVisit') {
-      onNewVisit();
+      onNewVisit(place);
     } else if (actionName === 'delete') {
-      onDelete();
+      onDelete(place);
     }
-  }
+  });
 
   function renderActions() {
-    // Screen readers reach these through the row's accessibility actions.
-    return (
-      <View aria-hidden style={styles.actions}>
-        {ACTIONS.map(({ name, label, icon, fill, content }) => (
-          <Touchable
-            key={name}
-            tabIndex={-1}
-            onPress={() => runAction(name)}
-            style={[styles.action, { backgroundColor: colors[fill] }]}
-          >
-            <Icon icon={icon} color={content} />
-            <AppText
-              variant="captionStrong"
-              color={content}
-              allowFontScaling={false}
-            >
-              {label}
-            </AppText>
-          </Touchable>
-        ))}
-      </View>
-    );
+    return <RowActions onAction={runAction} />;
   }
 
   return (
@@ -116,7 +69,7 @@ export function SwipeablePlaceRow({
       >
         <PlaceRow
           place={place}
-          onPress={onOpen}
+          onPress={() => onOpen(place)}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={event =>
             runAction(event.nativeEvent.actionName)
@@ -131,12 +84,5 @@ export function SwipeablePlaceRow({
   );
 }
 
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row' },
-  action: {
-    width: 84,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xs,
-  },
-});
+/** Memoised, because the list re-renders on each keystroke, page load and change of focus. */
+export const SwipeablePlaceRow = memo(UnmemoizedSwipeablePlaceRow);
