@@ -54,5 +54,5 @@ body {
 }
 
 #root div:has(> div > h1[aria-level='1']) [aria-label$='back'] {
-  margin-inline-start: -6px;
+  margin-inline-start: -2px;
 }

@@ -9,6 +9,7 @@ import { AppTextInput } from '../../src/components/AppTextInput';
 import { IconButton } from '../../src/components/IconButton';
 import { SPACING } from '../../src/constants/theme.constants';
 import { isCalendarDate, toLocalNoon } from '../../src/domain/dates';
+import type { CalendarDate } from '../../src/domain/types';
 import type { DatePickerProps } from '../../src/services/controls.service';
 import { createKeyboardProps } from './keyboardProps';
 import { MonthGrid } from './MonthGrid';
@@ -18,6 +19,12 @@ export const DATE_INPUT_LABEL = 'Day as YYYY-MM-DD';
 /** An inline calendar, with a text field for distant dates. */
 export function DatePicker({ value, onSelect, onDismiss }: DatePickerProps) {
   const [month, setMonth] = useState(() => toLocalNoon(value));
+
+  function selectDate(date: CalendarDate) {
+    onSelect(date);
+    onDismiss();
+  }
+
   return (
     <View
       role="group"
@@ -42,11 +49,11 @@ export function DatePicker({ value, onSelect, onDismiss }: DatePickerProps) {
           onPress={() => setMonth(addMonths(month, 1))}
         />
       </View>
-      <MonthGrid month={month} selectedDate={value} onSelect={onSelect} />
+      <MonthGrid month={month} selectedDate={value} onSelect={selectDate} />
       <AppTextInput
         aria-label={DATE_INPUT_LABEL}
         placeholder="Or type YYYY-MM-DD"
-        onChangeText={text => isCalendarDate(text) && onSelect(text)}
+        onChangeText={text => isCalendarDate(text) && selectDate(text)}
       />
     </View>
   );

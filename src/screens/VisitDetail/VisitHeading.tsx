@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     marginBottom: -SPACING.sm,
+    paddingVertical: SPACING.md,
   },
   text: { flexShrink: 1 },
   companion: {
