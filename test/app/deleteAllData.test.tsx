@@ -7,14 +7,10 @@ import {
 } from '../../src/db/repositories/map.repository';
 import { getStreetRegion } from '../../src/domain/places';
 import { createVisitFormValues } from '../../src/domain/visitForm';
-import {
-  createLogWithVisits,
-  findPaywall,
-  openTab,
-} from '../support/billingActions';
+import { createLogWithVisits, findPaywall } from '../support/billingActions';
 import { createLog } from '../support/logBuilders';
 import { renderApp } from '../support/renderApp';
-import { fillField, pressButton } from '../support/userActions';
+import { fillField, openTab, pressButton } from '../support/userActions';
 
 async function typeConfirmation(text: string) {
   await openTab('Settings');

@@ -4,10 +4,9 @@ import { AppState } from 'react-native';
 import { createEntitlement } from '../../dev/standIns/billing';
 import { saveCachedEntitlement } from '../../src/db/repositories/entitlement.repository';
 import type { Plan } from '../../src/domain/plans';
-import { openTab } from '../support/billingActions';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
-import { pressButton } from '../support/userActions';
+import { openTab, pressButton } from '../support/userActions';
 
 /** Opens Settings with a cached plan. A subscription expired at the time of its last check. */
 async function renderCachedPlan(

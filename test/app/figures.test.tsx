@@ -3,7 +3,6 @@ import { sortBy, uniq } from 'es-toolkit/array';
 import fc from 'fast-check';
 import { formatFullDate, getYear } from '../../src/domain/dates';
 import type { Log } from '../../src/domain/types';
-import { openTab } from '../support/billingActions';
 import { getDocumentText } from '../support/documentText';
 import { exportDocument } from '../support/insightsActions';
 import { logArbitrary } from '../support/logArbitrary';
@@ -12,7 +11,7 @@ import {
   describeExpectedScores,
   listVisitDishes,
 } from '../support/specFormulas';
-import { pressBack, pressButton } from '../support/userActions';
+import { openTab, pressBack, pressButton } from '../support/userActions';
 
 /** Logs with a visit, whose places have distinct names so that a row can be found. */
 const visitedLogArbitrary = logArbitrary

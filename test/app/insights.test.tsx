@@ -1,9 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 import { getCurrentYear } from '../../src/domain/dates';
-import { findPaywall, openTab } from '../support/billingActions';
+import { findPaywall } from '../support/billingActions';
 import { renderInsights } from '../support/insightsActions';
 import { pressAlertButton } from '../support/standInActions';
-import { pressButton } from '../support/userActions';
+import { openTab, pressButton } from '../support/userActions';
 
 const YEAR = getCurrentYear();
 const date = `${YEAR}-01-01`;

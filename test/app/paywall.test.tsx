@@ -2,14 +2,15 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { SLOW_RESPONSE_MS } from '../../dev/standIns/billing';
 import { getLogCounts } from '../../src/db/repositories/log.repository';
 import { STORE_QUERY_TIMEOUT_MS } from '../../src/services/entitlementStore';
+import { createLogWithVisits, findPaywall } from '../support/billingActions';
+import { renderApp, type RenderAppOptions } from '../support/renderApp';
 import {
   advanceTime,
-  createLogWithVisits,
-  findPaywall,
   openTab,
-} from '../support/billingActions';
-import { renderApp, type RenderAppOptions } from '../support/renderApp';
-import { pressButton, saveVisit, startVisitAt } from '../support/userActions';
+  pressButton,
+  saveVisit,
+  startVisitAt,
+} from '../support/userActions';
 
 async function renderPaywall(options?: RenderAppOptions) {
   const app = await renderApp(options);

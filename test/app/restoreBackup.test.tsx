@@ -10,13 +10,10 @@ import { readBackupFixture, readFixtureLog } from '../support/backupFiles';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { sortLog } from '../support/logBuilders';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 const BACKUP_FILE = { name: 'backup.json', text: readBackupFixture() };
 const TRUNCATED_FILE = { ...BACKUP_FILE, text: BACKUP_FILE.text.slice(0, 900) };
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Picks `file` from the empty Places screen, or from Settings if there is a log. */
 async function pickBackup(options: RenderAppOptions = {}, file = BACKUP_FILE) {

@@ -5,6 +5,7 @@ import { createTestDatabase } from '../support/createTestDatabase';
 import { sortLog } from '../support/logBuilders';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
 import { pressAlertButton } from '../support/standInActions';
+import { pressButton } from '../support/userActions';
 
 const LOG = readFixtureLog();
 
@@ -13,10 +14,6 @@ async function openSettings(options: RenderAppOptions = { log: LOG }) {
   await userEvent.press(screen.getByLabelText('Settings'));
   await app.waitForIdle();
   return app;
-}
-
-function pressButton(name: string | RegExp) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 describe('Save a backup', () => {

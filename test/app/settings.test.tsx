@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { openTab } from '../support/billingActions';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
 import { pressAlertButton } from '../support/standInActions';
-import { pressButton } from '../support/userActions';
+import { openTab, pressButton } from '../support/userActions';
 
 async function renderSettings(options?: RenderAppOptions) {
   const app = await renderApp(options);

@@ -6,14 +6,15 @@ import {
 } from '@testing-library/react-native';
 import { getDraft } from '../../src/db/repositories/draft.repository';
 import { getLogCounts } from '../../src/db/repositories/log.repository';
-import {
-  createLogWithVisits,
-  findPaywall,
-  openTab,
-} from '../support/billingActions';
+import { createLogWithVisits, findPaywall } from '../support/billingActions';
 import { renderApp } from '../support/renderApp';
 import { pressAlertButton } from '../support/standInActions';
-import { fillField, pressBack, pressButton } from '../support/userActions';
+import {
+  fillField,
+  openTab,
+  pressBack,
+  pressButton,
+} from '../support/userActions';
 
 const LIMIT_HEADLINE = 'You’ve used your 3 free visits.';
 

@@ -3,15 +3,19 @@ import { range } from 'es-toolkit/math';
 import { MAX_MARKER_COUNT } from '../../src/domain/clusters';
 import { getCurrentYear } from '../../src/domain/dates';
 import { PAGE_LAYOUTS } from '../../src/export/yearDocument/paper';
-import { openTab } from '../support/billingActions';
 import { getTableRows } from '../support/documentText';
 import {
   exportDocument,
   renderInsights,
   renderYearExport,
 } from '../support/insightsActions';
-import { SNAPSHOT_DATA_URI, getMapState } from '../support/MapViewStub';
-import { fillField, pressBack, pressButton } from '../support/userActions';
+import { getMapState, SNAPSHOT_DATA_URI } from '../support/MapViewStub';
+import {
+  fillField,
+  openTab,
+  pressBack,
+  pressButton,
+} from '../support/userActions';
 
 const YEAR = getCurrentYear();
 const VISIT = { date: `${YEAR}-01-01` };

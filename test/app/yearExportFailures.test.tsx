@@ -4,11 +4,10 @@ import {
   PDF_TIMEOUT_MS,
   SNAPSHOT_TIMEOUT_MS,
 } from '../../src/screens/YearExport/hooks/useYearExport';
-import { advanceTime } from '../support/billingActions';
 import { exportDocument, renderYearExport } from '../support/insightsActions';
 import { createMapViewStub } from '../support/MapViewStub';
 import { pressAlertButton } from '../support/standInActions';
-import { pressBack, pressButton } from '../support/userActions';
+import { advanceTime, pressBack, pressButton } from '../support/userActions';
 
 const PLACES = [
   { latitude: 53.8, longitude: -1.55, visits: [{ date: getToday() }] },

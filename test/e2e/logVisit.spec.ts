@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const THUMB_SIZE = 26;
@@ -10,11 +11,11 @@ async function tapScore(slider: Locator, score: number) {
 }
 
 async function enterVisit(page: Page) {
-  await page.getByRole('button', { name: 'New visit' }).click();
-  await page.getByRole('button', { name: 'Add manually' }).click();
+  await pressButton(page, 'New visit');
+  await pressButton(page, 'Add manually');
   await page.getByLabel('Name').fill('Noodle Corner');
-  await page.getByRole('button', { name: 'Use this place' }).click();
-  await page.getByRole('button', { name: 'Add dish' }).click();
+  await pressButton(page, 'Use this place');
+  await pressButton(page, 'Add dish');
   await expect(page.getByLabel('Dish name')).toBeFocused();
   await page.keyboard.type('Dan dan');
   await tapScore(page.getByRole('slider', { name: 'Food' }), 8);
@@ -29,7 +30,7 @@ test('acceptance check 2: a manual visit is saved, and is still there after a re
   await openApp();
   await enterVisit(page);
 
-  await page.getByRole('button', { name: 'Save visit' }).click();
+  await pressButton(page, 'Save visit');
 
   await expect(page.getByLabel('Dan dan, overall 7.7')).toBeVisible();
   await page.reload();

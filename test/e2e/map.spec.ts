@@ -1,9 +1,6 @@
 import type { Page } from '@playwright/test';
+import { pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name }).first().click();
-}
 
 async function dropPin(page: Page) {
   await pressButton(page, 'New visit');

@@ -1,20 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
-import type { TabParamList } from '../../src/navigation/types';
-import type { Log } from '../../src/domain/types';
+import { screen } from '@testing-library/react-native';
 import { getToday } from '../../src/domain/dates';
+import type { Log } from '../../src/domain/types';
 import { createLog } from './logBuilders';
-
-export async function openTab(name: keyof TabParamList): Promise<void> {
-  await userEvent.press(await screen.findByLabelText(name));
-}
 
 export function findPaywall() {
   return screen.findByRole('heading', { name: 'Platenote Pro' });
-}
-
-/** Requires fake timers. */
-export async function advanceTime(durationMs: number): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Returns one pinned place, "Noodle Corner", with visits dated today. */

@@ -1,11 +1,10 @@
-import { openTab } from './billingActions';
 import { createLog, type PlaceOutline } from './logBuilders';
 import {
   renderApp,
   type RenderAppOptions,
   type RenderedApp,
 } from './renderApp';
-import { pressButton } from './userActions';
+import { openTab, pressButton } from './userActions';
 
 /** Opens Insights, as a Lifetime owner unless `options` set another plan. */
 export async function renderInsights(

@@ -1,4 +1,5 @@
 import {
+  act,
   fireEventAsync,
   screen,
   userEvent,
@@ -7,10 +8,20 @@ import {
 import { ScreenStackItem } from 'react-native-screens';
 import { SCORE_LABELS, SCORE_NAMES } from '../../src/domain/scores';
 import type { Scores } from '../../src/domain/types';
+import type { TabParamList } from '../../src/navigation/types';
 import { setSliderScore } from './standInActions';
 
 export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function openTab(name: keyof TabParamList): Promise<void> {
+  await userEvent.press(await screen.findByLabelText(name));
+}
+
+/** Requires fake timers. */
+export async function advanceTime(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Replaces the text of the field labelled `label`. */
