@@ -8,17 +8,11 @@ import { EmptyState } from './EmptyState';
 interface QueryViewProps<Data> {
   query: QueryState<Data>;
   children: (data: Data) => ReactNode;
-  /** Keeps `children` mounted when a refetch fails, so that a form keeps its content. */
-  keepsDataOnError?: boolean;
 }
 
 /** Renders the loading and error states of `query`, and `children` for its data. */
-export function QueryView<Data>({
-  query,
-  children,
-  keepsDataOnError = false,
-}: QueryViewProps<Data>) {
-  if (query.data !== undefined && (keepsDataOnError || !query.isError)) {
+export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
+  if (query.data !== undefined && !query.isError) {
     return children(query.data);
   }
   if (!query.isError) {

@@ -24,6 +24,12 @@ export interface MapViewport {
   height: number;
 }
 
+export interface MapPlaces {
+  /** The year that `places` were read for, which lags the selection while it loads. */
+  year: number | null;
+  places: PlaceLocation[];
+}
+
 export type MapItem<Entry = PlaceSummary> = { coordinates: Coordinates } & (
   | { kind: 'place'; place: Entry }
   | { kind: 'cluster'; clusterId: number; placeCount: number }

@@ -2,10 +2,9 @@ import { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { EmptyState } from '../components/EmptyState';
-import { ListRow } from '../components/ListRow';
 import { QueryView } from '../components/QueryView';
+import { RankedDishRow } from '../components/RankedDishRow';
 import { RowList } from '../components/RowList';
-import { ScoreRing } from '../components/ScoreRing';
 import { ScreenTitle } from '../components/Titles';
 import { SPACING } from '../constants/theme.constants';
 import { formatOverallScore } from '../domain/scores';
@@ -23,10 +22,7 @@ function formatDishCaption({ servingCount, latestScores }: RankedDish): string {
       ]);
 }
 
-export function PlaceDishesScreen({
-  navigation,
-  route,
-}: ScreenProps<'PlaceDishes'>) {
+export function PlaceDishesScreen({ route }: ScreenProps<'PlaceDishes'>) {
   const query = usePlaceDishes(route.params.placeId);
   return (
     <QueryView query={query}>
@@ -50,24 +46,10 @@ export function PlaceDishesScreen({
               </View>
             }
             renderRow={(dish, index) => (
-              <ListRow
-                leading={
-                  <AppText
-                    variant="section"
-                    color={index === 0 ? 'accent' : 'textMuted'}
-                    style={styles.rank}
-                  >
-                    {index + 1}
-                  </AppText>
-                }
-                title={dish.name}
+              <RankedDishRow
+                dish={dish}
+                rank={index + 1}
                 caption={formatDishCaption(dish)}
-                trailing={<ScoreRing scores={dish.scores} size="small" />}
-                onPress={() =>
-                  navigation.navigate('VisitDetail', {
-                    visitId: dish.latestVisitId,
-                  })
-                }
               />
             )}
           />
@@ -79,5 +61,4 @@ export function PlaceDishesScreen({
 
 const styles = StyleSheet.create({
   header: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
-  rank: { minWidth: SPACING.xl },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LockedPreview } from '../../components/LockedPreview';
 import { QueryView } from '../../components/QueryView';
 import { TabScreen } from '../../components/TabScreen';
 import { ScreenTitle } from '../../components/Titles';
@@ -11,7 +12,6 @@ import { EmptyYear } from './EmptyYear';
 import { ExportCard } from './ExportCard';
 import { Highlights } from './Highlights';
 import { useYearInsights } from './hooks/useYearInsights';
-import { LockedPreview } from './LockedPreview';
 import { MonthChart } from './MonthChart';
 import { SummaryCard } from './SummaryCard';
 import { TopDishes } from './TopDishes';

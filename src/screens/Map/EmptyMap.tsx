@@ -6,8 +6,8 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { FLOATING_SHADOW } from '../../constants/theme.constants';
+import type { MapPlaces } from '../../domain/clusters';
 import { useVisitYears } from '../../hooks/useLog';
-import type { MapPlaces } from './hooks/useMapPlaces';
 import { MapBackdrop } from './MapBackdrop';
 
 interface EmptyMapProps extends MapPlaces {

@@ -13,11 +13,12 @@ import {
   createClusterIndex,
   expandCluster,
   listVisibleItems,
+  type MapPlaces,
 } from '../../domain/clusters';
+import { useFittedMap } from '../../hooks/useFittedMap';
 import type { MapPadding } from '../../services/map.service';
-import { useFittedMap } from './hooks/useFittedMap';
-import { useYearSummaries, type MapPlaces } from './hooks/useMapPlaces';
-import { createMarkers, getMarkerId } from './markers';
+import { createMarkers, getMarkerId } from '../../utils/mapMarkers';
+import { useYearSummaries } from './hooks/useMapPlaces';
 
 interface PlacesMapProps extends MapPlaces {
   padding: MapPadding;

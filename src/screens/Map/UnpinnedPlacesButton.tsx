@@ -11,9 +11,9 @@ import {
   SPACING,
 } from '../../constants/theme.constants';
 import { useTheme } from '../../contexts/ThemeContext';
+import type { MapPlaces } from '../../domain/clusters';
 import { getCoordinates } from '../../domain/places';
 import { formatCount } from '../../domain/text';
-import type { MapPlaces } from './hooks/useMapPlaces';
 
 /** Renders nothing if all `places` have a pin. */
 export function UnpinnedPlacesButton({ year, places }: MapPlaces) {

@@ -3,7 +3,6 @@ import { faMapLocationDot } from '@fortawesome/free-solid-svg-icons/faMapLocatio
 import { faPrint } from '@fortawesome/free-solid-svg-icons/faPrint';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { SPACING } from '../../constants/theme.constants';
@@ -29,7 +28,7 @@ export function ExportActions({
   onExport,
 }: ExportActionsProps) {
   return (
-    <BottomBar>
+    <>
       {isMapOmitted && (
         <Notice
           icon={faMapLocationDot}
@@ -61,7 +60,7 @@ export function ExportActions({
           style={styles.share}
         />
       </View>
-    </BottomBar>
+    </>
   );
 }
 

@@ -11,9 +11,9 @@ import { getCoordinates } from '../../domain/places';
 import { formatCount } from '../../domain/text';
 import type { PlaceSummary } from '../../domain/types';
 import { MAP_IMAGE_SIZE } from '../../export/yearDocument';
+import { useFittedMap } from '../../hooks/useFittedMap';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { MapHandle } from '../../services/map.service';
-import { useFittedMap } from '../Map/hooks/useFittedMap';
 import { useSnapshotMarkers } from './hooks/useSnapshotMarkers';
 
 interface MapPreviewProps {

@@ -1,9 +1,10 @@
 import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
 import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { layoutStyles } from '../../components/layoutStyles';
+import { LockedPreview } from '../../components/LockedPreview';
 import { QueryView } from '../../components/QueryView';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { YearSelector } from '../../components/YearSelector';
@@ -12,7 +13,6 @@ import { useEntitlement } from '../../contexts/EntitlementContext';
 import { getDefaultPaperSize } from '../../export/yearDocument/paper';
 import type { ScreenProps } from '../../navigation/types';
 import type { MapHandle } from '../../services/map.service';
-import { LockedPreview } from '../Insights/LockedPreview';
 import { DishChart } from './DishChart';
 import { ExportActions } from './ExportActions';
 import { useYearContent } from './hooks/useYearContent';
@@ -50,62 +50,52 @@ function UnlockedYearExport({ initialYear }: { initialYear: number }) {
   }
 
   return (
-    <View style={layoutStyles.fill}>
-      <ScrollView
-        ref={scrollRef}
-        scrollEnabled={!isBusy}
-        contentContainerStyle={[
-          layoutStyles.column,
-          layoutStyles.gutters,
-          layoutStyles.scrollContent,
-          styles.content,
-        ]}
-      >
-        <View style={styles.header}>
-          <AppText role="heading" variant="section" style={layoutStyles.fill}>
-            Your keepsake
-          </AppText>
-          <YearSelector
-            year={year}
-            isDisabled={isBusy}
-            onSelectYear={setYear}
-          />
-        </View>
-        <QueryView query={contentQuery}>
-          {({ insights, places }) =>
-            insights.visitCount === 0 ? (
-              <EmptyState
-                icon={faFileLines}
-                title="No visits in this year"
-                message="Choose a year with at least one visit to export it."
+    <ScrollScreen
+      ref={scrollRef}
+      isScrollEnabled={!isBusy}
+      footer={
+        <ExportActions
+          progress={progress}
+          isMapOmitted={yearWithoutMap === year}
+          isDisabled={!currentContent?.insights.visitCount}
+          onExport={startExport}
+        />
+      }
+    >
+      <View style={styles.header}>
+        <AppText role="heading" variant="section" style={layoutStyles.fill}>
+          Your keepsake
+        </AppText>
+        <YearSelector year={year} isDisabled={isBusy} onSelectYear={setYear} />
+      </View>
+      <QueryView query={contentQuery}>
+        {({ insights, places }) =>
+          insights.visitCount === 0 ? (
+            <EmptyState
+              icon={faFileLines}
+              title="No visits in this year"
+              message="Choose a year with at least one visit to export it."
+            />
+          ) : (
+            <>
+              <MapPreview
+                key={insights.year}
+                mapRef={mapRef}
+                year={insights.year}
+                places={places}
+                isInteractive={!isBusy}
               />
-            ) : (
-              <>
-                <MapPreview
-                  key={insights.year}
-                  mapRef={mapRef}
-                  year={insights.year}
-                  places={places}
-                  isInteractive={!isBusy}
-                />
-                <PaperSizePicker
-                  paperSize={paperSize}
-                  isDisabled={isBusy}
-                  onSelect={setPaperSize}
-                />
-                <DishChart dishes={insights.topDishes} />
-              </>
-            )
-          }
-        </QueryView>
-      </ScrollView>
-      <ExportActions
-        progress={progress}
-        isMapOmitted={yearWithoutMap === year}
-        isDisabled={!currentContent?.insights.visitCount}
-        onExport={startExport}
-      />
-    </View>
+              <PaperSizePicker
+                paperSize={paperSize}
+                isDisabled={isBusy}
+                onSelect={setPaperSize}
+              />
+              <DishChart dishes={insights.topDishes} />
+            </>
+          )
+        }
+      </QueryView>
+    </ScrollScreen>
   );
 }
 
@@ -126,6 +116,5 @@ export function YearExportScreen({ route }: ScreenProps<'YearExport'>) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: SPACING.xs, paddingBottom: SPACING.xl },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

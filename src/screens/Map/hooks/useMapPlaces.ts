@@ -2,15 +2,9 @@ import {
   listPlaceLocations,
   listYearSummaries,
 } from '../../../db/repositories/map.repository';
-import type { PlaceLocation } from '../../../domain/clusters';
+import type { MapPlaces } from '../../../domain/clusters';
 import { getCoordinates } from '../../../domain/places';
 import { useLogQuery } from '../../../hooks/useLogQuery';
-
-export interface MapPlaces {
-  /** The year that `places` were read for, which lags the selection while it loads. */
-  year: number | null;
-  places: PlaceLocation[];
-}
 
 export function useMapPlaces(year: number | null) {
   return useLogQuery<MapPlaces>(

@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 import {
-  MAX_MARKER_COUNT,
   createClusterIndex,
   listVisibleItems,
+  MAX_MARKER_COUNT,
   type MapItem,
 } from '../../../domain/clusters';
 import { getCoordinates } from '../../../domain/places';
 import type { MapRegion, PlaceSummary } from '../../../domain/types';
 import { MAP_IMAGE_SIZE } from '../../../export/yearDocument';
 import type { MapMarker } from '../../../services/map.service';
-import { toMarker } from '../../Map/markers';
+import { toMarker } from '../../../utils/mapMarkers';
 
 /** Larger than the image, so that clusters are tight and each marker is near its places. */
 const CLUSTER_VIEWPORT_SIZE = {

@@ -1,12 +1,12 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { layoutStyles } from '../../components/layoutStyles';
-import { LockedCard } from '../../components/LockedCard';
-import { RingArcs } from '../../components/RingArcs';
-import { RADII, SCORE_COLORS, SPACING } from '../../constants/theme.constants';
-import { useTheme } from '../../contexts/ThemeContext';
-import { SCORE_NAMES } from '../../domain/scores';
+import { RADII, SCORE_COLORS, SPACING } from '../constants/theme.constants';
+import { useTheme } from '../contexts/ThemeContext';
+import { SCORE_NAMES } from '../domain/scores';
+import { Card } from './Card';
+import { layoutStyles } from './layoutStyles';
+import { LockedCard } from './LockedCard';
+import { RingArcs } from './RingArcs';
 
 const RING_FILLS = { food: 9, vibe: 6.5, value: 8 };
 const BAR_PERCENTAGES = [38, 30, 54, 46, 70, 62, 100, 84, 46, 54, 62, 78];

@@ -1,10 +1,10 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { getCoordinates } from '../../../domain/places';
-import { findLargestGroup, fitRegion } from '../../../domain/regions';
-import type { MapRegion } from '../../../domain/types';
-import type { MapHandle } from '../../../services/map.service';
-import type { MapPlaces } from './useMapPlaces';
+import type { MapPlaces } from '../domain/clusters';
+import { getCoordinates } from '../domain/places';
+import { findLargestGroup, fitRegion } from '../domain/regions';
+import type { MapRegion } from '../domain/types';
+import type { MapHandle } from '../services/map.service';
 
 /** Every map zooms out further than this, so a narrower view is not at its limit. */
 const MIN_ZOOM_LIMIT_DEGREES = 30;

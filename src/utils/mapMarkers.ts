@@ -1,10 +1,10 @@
 import { keyBy } from 'es-toolkit/array';
-import type { MapItem, PlaceLocation } from '../../domain/clusters';
-import { formatVisitCount } from '../../domain/places';
-import { formatOverallScore } from '../../domain/scores';
-import { formatCount, formatInteger } from '../../domain/text';
-import type { PlaceSummary } from '../../domain/types';
-import type { MapMarker } from '../../services/map.service';
+import type { MapItem, PlaceLocation } from '../domain/clusters';
+import { formatVisitCount } from '../domain/places';
+import { formatOverallScore } from '../domain/scores';
+import { formatCount, formatInteger } from '../domain/text';
+import type { PlaceSummary } from '../domain/types';
+import type { MapMarker } from '../services/map.service';
 
 /** A place's marker has the id of the place. */
 export function getMarkerId(item: MapItem<PlaceLocation>): string {
