@@ -69,7 +69,7 @@ function listCompanionGroups(session: Session, filter: VisitFilter) {
   return session.query<CompanionGroup>(
     `SELECT companion, COUNT(*) AS visitCount
      FROM visit WHERE ${filter.condition} AND companion IS NOT NULL
-     GROUP BY companion ORDER BY MAX(date || created_at) DESC`,
+     GROUP BY companion ORDER BY MAX(date || created_at) DESC, companion`,
     filter.parameters,
   );
 }
@@ -89,7 +89,7 @@ async function findMostVisitedPlace(session: Session, filter: VisitFilter) {
   const [place] = await listPlaces(session, {
     condition: `${filter.condition} AND visit.place_id = (
       SELECT place_id FROM visit WHERE ${filter.condition} GROUP BY place_id
-      ORDER BY COUNT(*) DESC, MAX(date || created_at) DESC LIMIT 1
+      ORDER BY COUNT(*) DESC, MAX(date || created_at) DESC, place_id LIMIT 1
     )`,
     parameters: [...filter.parameters, ...filter.parameters],
   });
