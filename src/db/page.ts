@@ -5,7 +5,7 @@ export interface Page {
 
 export const FIRST_PAGE: Page = { offset: 0, limit: 30 };
 
-/** A page's ids are bound twice in one statement, which allows 999 parameters. */
+/** Keeps a page's ids within SQLite's limit of 999 parameters for one statement. */
 const MAX_PAGE_SIZE = 480;
 
 /**

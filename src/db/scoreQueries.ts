@@ -8,6 +8,8 @@ export interface VisitFilter {
   parameters: SqlValue[];
 }
 
+export const ALL_VISITS: VisitFilter = { condition: '1', parameters: [] };
+
 export function createYearFilter(year: number): VisitFilter {
   return {
     condition: 'visit.date BETWEEN ? AND ?',

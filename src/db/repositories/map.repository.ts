@@ -1,19 +1,10 @@
-import { chunk, orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array';
 import type { PlaceLocation } from '../../domain/clusters';
 import type { MapRegion, PlaceSummary } from '../../domain/types';
 import { readAppState, writeAppState } from '../appState';
 import type { Database } from '../database';
-import {
-  createYearFilter,
-  PLACE_SUMMARY_COLUMNS,
-  selectPlaceStatistics,
-  toPlaceSummary,
-  type PlaceSummaryRow,
-} from '../scoreQueries';
-import { createPlaceholders } from '../statements';
-
-/** Each id is bound twice, within SQLite's limit of 999 parameters. */
-const IDS_PER_STATEMENT = 400;
+import { ALL_VISITS, createYearFilter } from '../scoreQueries';
+import { readPlaceSummaries } from './place.repository';
 
 /** Returns the places visited in `year`, or every place if `year` is null. */
 export function listPlaceLocations(
@@ -39,28 +30,14 @@ export function listYearSummaries(
   year: number | null,
   placeIds: string[],
 ): Promise<PlaceSummary[]> {
-  const filter =
-    year === null ? { condition: '1', parameters: [] } : createYearFilter(year);
-  return database.runExclusive(async session => {
-    const batches: PlaceSummaryRow[][] = [];
-    for (const ids of chunk(placeIds, IDS_PER_STATEMENT)) {
-      const idList = `(${createPlaceholders(ids.length)})`;
-      const condition = `visit.place_id IN ${idList} AND ${filter.condition}`;
-      batches.push(
-        await session.query<PlaceSummaryRow>(
-          `SELECT ${PLACE_SUMMARY_COLUMNS} FROM place
-           LEFT JOIN (${selectPlaceStatistics(condition)}) ON placeId = place.id
-           WHERE place.id IN ${idList}`,
-          [...ids, ...filter.parameters, ...ids],
-        ),
-      );
-    }
-    return orderBy(
-      batches.flat().map(toPlaceSummary),
+  const filter = year === null ? ALL_VISITS : createYearFilter(year);
+  return database.runExclusive(async session =>
+    orderBy(
+      await readPlaceSummaries(session, placeIds, filter),
       ['visitCount', 'name'],
       ['desc', 'asc'],
-    );
-  });
+    ),
+  );
 }
 
 export function getLastMapRegion(

@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit/array';
+import { chunk, keyBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { v4 as createId } from 'uuid';
 import { getCoordinates, getStreetRegion } from '../../domain/places';
@@ -14,6 +14,7 @@ import { writeAppState } from '../appState';
 import { queryRow, type Database, type Session } from '../database';
 import { PLACE_COLUMNS, toPlaceRow } from '../rows';
 import {
+  ALL_VISITS,
   PLACE_SUMMARY_COLUMNS,
   selectPlaceStatistics,
   toPlaceSummary,
@@ -26,21 +27,27 @@ export const LAST_VISIT_KEY = `(
   SELECT date || visit.created_at FROM visit WHERE place_id = place.id
   ORDER BY date DESC, visit.created_at DESC LIMIT 1)`;
 
-const MAX_NAMESAKE_COUNT = 400;
+/** Each id is bound twice, within SQLite's limit of 999 parameters. */
+const IDS_PER_STATEMENT = 480;
 
-/** Returns the summaries of the existing `placeIds`, in the same order. */
+/** Returns the existing `placeIds` in the same order, with the figures of the visits in `filter`. */
 export async function readPlaceSummaries(
   session: Session,
   placeIds: string[],
+  filter = ALL_VISITS,
 ): Promise<PlaceSummary[]> {
-  const placeholders = createPlaceholders(placeIds.length);
-  const rows = await session.query<PlaceSummaryRow>(
-    `SELECT ${PLACE_SUMMARY_COLUMNS} FROM place
-     LEFT JOIN (${selectPlaceStatistics(`visit.place_id IN (${placeholders})`)})
-       ON placeId = place.id
-     WHERE place.id IN (${placeholders})`,
-    [...placeIds, ...placeIds],
-  );
+  const rows: PlaceSummaryRow[] = [];
+  for (const ids of chunk(placeIds, IDS_PER_STATEMENT)) {
+    const idList = `(${createPlaceholders(ids.length)})`;
+    const condition = `visit.place_id IN ${idList} AND ${filter.condition}`;
+    const batchRows = await session.query<PlaceSummaryRow>(
+      `SELECT ${PLACE_SUMMARY_COLUMNS} FROM place
+       LEFT JOIN (${selectPlaceStatistics(condition)}) ON placeId = place.id
+       WHERE place.id IN ${idList}`,
+      [...ids, ...filter.parameters, ...ids],
+    );
+    rows.push(...batchRows);
+  }
   const rowsById = keyBy(rows, row => row.id);
   return placeIds.flatMap(id => rowsById[id] ?? []).map(toPlaceSummary);
 }
@@ -62,8 +69,8 @@ export function listPlacesNamed(
 ): Promise<PlaceSummary[]> {
   return database.runExclusive(async session => {
     const rows = await session.query<{ id: string }>(
-      `SELECT id FROM place WHERE name_key = ? ORDER BY ${LAST_VISIT_KEY} DESC LIMIT ?`,
-      [normalizeText(name), MAX_NAMESAKE_COUNT],
+      `SELECT id FROM place WHERE name_key = ? ORDER BY ${LAST_VISIT_KEY} DESC`,
+      [normalizeText(name)],
     );
     return readPlaceSummaries(
       session,
