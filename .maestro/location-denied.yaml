@@ -22,4 +22,6 @@ name: A pin can be dropped on the native map without the location permission
 - assertNotVisible: Save visit
 - launchApp
 - tapOn: '.*Harbour Grill.*'
-- assertNotVisible: Add a pin
+- assertVisible: New visit here
+# On iOS, a row's label includes its detail text.
+- assertNotVisible: 'Add a pin.*'
