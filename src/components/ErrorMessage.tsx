@@ -1,16 +1,12 @@
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 /** Renders nothing without a `message`. Screen readers announce each new message. */
 export function ErrorMessage({ message }: { message: string | undefined }) {
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) {
     return null;

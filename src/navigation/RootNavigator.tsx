@@ -45,9 +45,10 @@ export function RootNavigator() {
     >
       <Stack.Navigator
         screenOptions={{
+          // From iOS 26 a drag anywhere goes back by default, which competes with sliders and maps.
+          fullScreenGestureEnabled: false,
           headerBackButtonDisplayMode: 'minimal',
-          // The back button's history menu bypasses a form's leave guard.
-          headerBackButtonMenuEnabled: false,
+
           headerShadowVisible: false,
           headerTintColor: theme.colors.accent,
           headerTitleAlign: 'center',

@@ -1,15 +1,16 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
+import { Platform } from 'react-native';
 import { FONTS } from '../constants/theme.constants';
 import type { Theme } from '../contexts/ThemeContext';
 
-// Each font file is one weight. Android replaces it with the system font if a bold weight is requested.
 const REGULAR_FONT = {
   fontFamily: FONTS.regular,
   fontWeight: 'normal',
 } as const;
 const SEMI_BOLD_FONT = {
   fontFamily: FONTS.semiBold,
-  fontWeight: 'normal',
+  // iOS selects the family's face by weight. Android selects the file by name, and has no bold variant of it.
+  fontWeight: Platform.OS === 'ios' ? '600' : 'normal',
 } as const;
 
 export function createNavigationTheme({

@@ -1,6 +1,7 @@
 import { faHandPointer } from '@fortawesome/free-solid-svg-icons/faHandPointer';
 import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
 import { Notice } from '../../components/Notice';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { LocationStatus } from './hooks/usePickerCamera';
 import type { LookupStatus } from './hooks/usePinSuggestions';
 
@@ -29,6 +30,8 @@ export function PickerHint({
   hasPin,
 }: PickerHintProps) {
   const title = LOCATION_TITLES[locationStatus];
+  useAnnouncement(title);
+  useAnnouncement(hasPin ? PIN_MESSAGES[lookupStatus] : null);
   return (
     <Notice
       isFloating

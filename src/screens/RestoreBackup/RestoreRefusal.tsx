@@ -1,6 +1,4 @@
 import { faFileCircleExclamation } from '@fortawesome/free-solid-svg-icons/faFileCircleExclamation';
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -10,6 +8,7 @@ import {
   describeProblem,
   type ProblemDescription,
 } from '../../export/backup/describeProblem';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const UNEXPECTED_PROBLEM: ProblemDescription = {
   title: 'Couldn’t check this backup',
@@ -27,7 +26,7 @@ export function RestoreRefusal({ error, onChooseFile }: RestoreRefusalProps) {
       ? describeProblem(error.problem)
       : UNEXPECTED_PROBLEM;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <ScrollScreen

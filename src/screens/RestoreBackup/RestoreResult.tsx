@@ -1,12 +1,11 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { formatCount } from '../../domain/text';
 import { hasChanges, type MergeSummary } from '../../export/backup/planMerge';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MergeCountsCard } from './MergeCountsCard';
 
 function describeResult(summary: MergeSummary) {
@@ -30,7 +29,7 @@ export function RestoreResult({ summary }: { summary: MergeSummary }) {
   const navigation = useNavigation();
   const { title, message } = describeResult(summary);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <ScrollScreen footer={<Button label="Done" onPress={navigation.goBack} />}>

@@ -3,6 +3,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SPACING } from '../../constants/theme.constants';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 interface UndoRowProps {
   dishName: string;
@@ -10,10 +11,12 @@ interface UndoRowProps {
 }
 
 export function UndoRow({ dishName, onUndo }: UndoRowProps) {
+  const message = `Removed ${dishName.trim() || 'dish'}`;
+  useAnnouncement(message);
   return (
     <Card role="status" style={styles.row}>
       <AppText color="textMuted" numberOfLines={1} style={styles.text}>
-        Removed {dishName.trim() || 'dish'}
+        {message}
       </AppText>
       <Button label="Undo" variant="plain" isCompact onPress={onUndo} />
     </Card>

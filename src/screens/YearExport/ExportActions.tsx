@@ -6,12 +6,15 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { SPACING } from '../../constants/theme.constants';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ExportProgress, ExportTarget } from './hooks/useYearExport';
 
 const STEP_LABELS: Record<ExportProgress['step'], string> = {
   snapshot: 'Capturing the map…',
   pdf: 'Laying out the pages…',
 };
+
+const MAP_OMITTED_TITLE = 'This PDF has no map.';
 
 interface ExportActionsProps {
   progress: ExportProgress | null;
@@ -27,12 +30,14 @@ export function ExportActions({
   isDisabled,
   onExport,
 }: ExportActionsProps) {
+  useAnnouncement(progress && STEP_LABELS[progress.step]);
+  useAnnouncement(isMapOmitted ? MAP_OMITTED_TITLE : null);
   return (
     <>
       {isMapOmitted && (
         <Notice
           icon={faMapLocationDot}
-          title="This PDF has no map."
+          title={MAP_OMITTED_TITLE}
           message="Check your connection, then export again to include it."
         />
       )}
