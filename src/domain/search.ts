@@ -34,11 +34,13 @@ function containsWord(text: string | null, word: string): text is string {
   return text !== null && normalizeText(text).includes(word);
 }
 
-/** Returns true if a list row already shows `word`, in the place's name or area. */
-export function isWordVisible(place: PlaceInput, word: string): boolean {
-  return (
-    containsWord(place.name, word) || containsWord(formatPlaceArea(place), word)
-  );
+/** Returns true if a list row already shows `word`, in its name, area or matches. */
+export function isWordVisible(item: PlaceListItem, word: string): boolean {
+  return [
+    item.name,
+    formatPlaceArea(item),
+    ...item.matches.map(match => match.text),
+  ].some(text => containsWord(text, word));
 }
 
 /** Returns `notes` on one line, starting shortly before `word`. */

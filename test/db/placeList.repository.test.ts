@@ -77,6 +77,32 @@ describe('sorting', () => {
     expect(names).toEqual(['Dinner', 'Breakfast']);
   });
 
+  test.each([1, 2, 3, 4, 5])(
+    'a first page of %i in Recent is the start of the full order',
+    async limit => {
+      const log = createLog([
+        { name: 'Unvisited' },
+        { name: 'Old', visits: [{ date: '2020-01-01' }] },
+        { name: 'Lunch', visits: [{ date: '2024-05-01' }] },
+        { name: 'Dinner', visits: [{ date: '2024-05-01' }] },
+        {
+          name: 'Twice',
+          visits: [{ date: '2024-06-01' }, { date: '2024-06-01' }],
+        },
+      ]);
+      const database = await createTestDatabase({ log });
+
+      const places = await listPlaces(database, DEFAULT_OPTIONS, {
+        offset: 0,
+        limit,
+      });
+
+      expect(places.map(place => place.name)).toEqual(
+        ['Twice', 'Dinner', 'Lunch', 'Old', 'Unvisited'].slice(0, limit),
+      );
+    },
+  );
+
   test('Top rated orders by the displayed average, with unscored places last', async () => {
     const names = await listNames(
       [
@@ -190,6 +216,22 @@ describe('search', () => {
       expect(await listNames(PLACES, { searchText })).toEqual([]);
     },
   );
+
+  test('a word that an earlier match shows adds no match', async () => {
+    const [place] = await listFirstPage(
+      [
+        {
+          visits: [
+            { date: '2024-01-01', dishes: [{ name: 'Tonkotsu ramen' }] },
+            { date: '2024-02-01', dishes: [{ name: 'Miso ramen' }] },
+          ],
+        },
+      ],
+      { searchText: 'tonkotsu ramen' },
+    );
+
+    expect(place!.matches).toEqual([{ field: 'dish', text: 'Tonkotsu ramen' }]);
+  });
 
   test('the place scope does not search dishes', async () => {
     expect(

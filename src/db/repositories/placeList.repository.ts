@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit/array';
+import { keyBy, orderBy } from 'es-toolkit/array';
 import {
   findAddressMatch,
   findVisitMatch,
@@ -32,10 +32,18 @@ const ORDER_CLAUSES: Record<PlaceSort, string> = {
   name: 'name_key, id',
 };
 
+/** Conditions on the `place` table, with their bound parameters. */
+interface PlaceFilter {
+  conditions: string[];
+  parameters: string[];
+}
+
 function createSearchFilter(
-  words: string[],
+  searchWords: string[],
   searchScope: PlaceListOptions['searchScope'],
-) {
+): PlaceFilter {
+  // A longer word usually excludes more places, so it is tested first.
+  const words = orderBy(searchWords, [word => word.length], ['desc']);
   if (searchScope === 'place') {
     return {
       conditions: words.map(() => 'instr(search_key, ?)'),
@@ -50,6 +58,26 @@ function createSearchFilter(
     ),
     parameters: words.flatMap(word => [word, word]),
   };
+}
+
+/** Narrows the places to a superset of the `placeCount` last visited, so that only those are sorted. */
+async function createRecentFilter(
+  session: Session,
+  placeCount: number,
+): Promise<PlaceFilter> {
+  const [oldestLastVisit] = await session.query<{ date: string }>(
+    `SELECT date FROM visit AS last_visit WHERE rowid = (
+       SELECT rowid FROM visit WHERE place_id = last_visit.place_id
+       ORDER BY date DESC LIMIT 1
+     ) ORDER BY date DESC LIMIT 1 OFFSET ?`,
+    [placeCount - 1],
+  );
+  return oldestLastVisit
+    ? {
+        conditions: ['id IN (SELECT place_id FROM visit WHERE date >= ?)'],
+        parameters: [oldestLastVisit.date],
+      }
+    : { conditions: [], parameters: [] };
 }
 
 /** Returns, by place id, the match for `word` in each place's address or latest matching visit. */
@@ -82,19 +110,21 @@ async function addMatches(
   places: PlaceSummary[],
   words: string[],
 ): Promise<PlaceListItem[]> {
-  const matchesByWord: Map<string, SearchMatch | null>[] = [];
-  for (const word of words) {
-    const unexplainedPlaces = places.filter(
-      place => !isWordVisible(place, word),
-    );
-    matchesByWord.push(await readMatches(session, unexplainedPlaces, word));
-  }
-  return places.map(place => ({
+  const items = places.map((place): PlaceListItem => ({
     ...place,
-    matches: keepFirstMatchPerField(
-      matchesByWord.flatMap(matches => matches.get(place.id) ?? []),
-    ),
+    matches: [],
   }));
+  for (const word of words) {
+    const unexplainedItems = items.filter(item => !isWordVisible(item, word));
+    const matches = await readMatches(session, unexplainedItems, word);
+    for (const item of unexplainedItems) {
+      const match = matches.get(item.id);
+      if (match) {
+        item.matches = keepFirstMatchPerField([...item.matches, match]);
+      }
+    }
+  }
+  return items;
 }
 
 /** Selects the page's ids first, so that only those places are scored. */
@@ -104,8 +134,12 @@ export function listPlaces(
   { limit, offset }: Page,
 ): Promise<PlaceListItem[]> {
   const words = splitSearchWords(searchText);
-  const { conditions, parameters } = createSearchFilter(words, searchScope);
+  const isFirstRecentPage = sort === 'recent' && offset === 0;
   return database.runExclusive(async session => {
+    const { conditions, parameters } =
+      isFirstRecentPage && words.length === 0
+        ? await createRecentFilter(session, limit)
+        : createSearchFilter(words, searchScope);
     const rows = await session.query<{ id: string }>(
       `SELECT id FROM place WHERE ${conditions.join(' AND ') || '1'}
        ORDER BY ${ORDER_CLAUSES[sort]} LIMIT ? OFFSET ?`,
