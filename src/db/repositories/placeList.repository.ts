@@ -1,4 +1,4 @@
-import { keyBy, orderBy } from 'es-toolkit/array';
+import { keyBy } from 'es-toolkit/array';
 import {
   findAddressMatch,
   findVisitMatch,
@@ -43,7 +43,9 @@ function createSearchFilter(
   searchScope: PlaceListOptions['searchScope'],
 ): PlaceFilter {
   // A longer word usually excludes more places, so it is tested first.
-  const words = orderBy(searchWords, [word => word.length], ['desc']);
+  const words = [...searchWords].sort(
+    (first, second) => second.length - first.length,
+  );
   if (searchScope === 'place') {
     return {
       conditions: words.map(() => 'instr(search_key, ?)'),
