@@ -4,7 +4,8 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { View } from 'react-native';
+import { View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../constants/theme.constants';
 import { Divider } from './Divider';
@@ -27,6 +28,16 @@ interface RowListProps<Item> extends Pick<
   bottomPadding?: number;
   /** For rows that draw their own gutters, such as swipeable rows. */
   hasFullWidthRows?: boolean;
+}
+
+/** Leaves room under a search field in the header for its first results. */
+const SEARCH_FIELD_MARGIN = 160;
+
+/** Edge-to-edge Android does not resize the window for the keyboard. */
+function KeyboardScrollView(props: ScrollViewProps) {
+  return (
+    <KeyboardAwareScrollView {...props} bottomOffset={SEARCH_FIELD_MARGIN} />
+  );
 }
 
 function InsetDivider() {
@@ -71,7 +82,7 @@ export function RowList<Item>({
         onEndReachedThreshold={1.5}
         // By default FlashList keeps its position, which hides a row inserted at the top.
         maintainVisibleContentPosition={{ disabled: true }}
-        automaticallyAdjustKeyboardInsets
+        renderScrollComponent={KeyboardScrollView}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{

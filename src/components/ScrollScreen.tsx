@@ -25,6 +25,8 @@ export function ScrollScreen({
     <View style={layoutStyles.fill}>
       <ScrollView
         ref={ref}
+        // Lets a hardware keyboard scroll content that has no controls.
+        tabIndex={0}
         scrollEnabled={isScrollEnabled}
         contentContainerStyle={[
           layoutStyles.column,
