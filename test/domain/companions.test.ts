@@ -27,8 +27,16 @@ test.each([
   ['', 'Priya'],
   ['Sam', 'Sam, Priya'],
   ['Sam, ', 'Sam, Priya'],
+  ['Sam and ', 'Sam, Priya'],
+  ['Sam & pri', 'Sam, Priya'],
 ])('appends a name to "%s"', (companion, expected) => {
-  expect(appendCompanion(companion, 'Priya')).toBe(expected);
+  expect(appendCompanion(companion, 'Priya', ['Priya'])).toBe(expected);
+});
+
+test('keeps a known person whose name starts the appended one', () => {
+  expect(appendCompanion('Sam', 'Samira', ['Sam', 'Samira'])).toBe(
+    'Sam, Samira',
+  );
 });
 
 test('excludes people who are already listed', () => {

@@ -52,7 +52,9 @@ export function CompanionField({
               aria-label={`Add ${name}`}
               icon={faPlus}
               tone="onCard"
-              onPress={() => onChange(appendCompanion(companion, name))}
+              onPress={() =>
+                onChange(appendCompanion(companion, name, recentNames))
+              }
             />
           ))}
         </ChipRow>
