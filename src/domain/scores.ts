@@ -12,7 +12,7 @@ export const SCORE_LABELS: Record<ScoreName, string> = {
 /** Absorbs float error in a mean: 5.45 can arrive as 5.449999999999999. */
 const ROUNDING_EPSILON = 1e-9;
 
-export function calculateOverallScore({ food, vibe, value }: Scores): number {
+function calculateOverallScore({ food, vibe, value }: Scores): number {
   return (food + vibe + value) / 3;
 }
 

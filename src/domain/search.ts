@@ -15,6 +15,8 @@ export interface PlaceListOptions {
 export interface SearchMatch {
   field: 'address' | 'dish' | 'companion' | 'notes';
   text: string;
+  /** The latest visit that matched. An address has none. */
+  visitId?: string;
 }
 
 export interface PlaceListItem extends PlaceSummary {
@@ -22,7 +24,8 @@ export interface PlaceListItem extends PlaceSummary {
   matches: SearchMatch[];
 }
 
-const WORD_SEPARATOR = /[ ,、]/;
+/** Spaces, and punctuation that users type inconsistently: "St. John", "Bar–Tabac". */
+const WORD_SEPARATOR = /[ ,.、。"“”«»\p{Pd}]/u;
 const PHRASE_BOUNDARY = /(?<=[\s、。，])/;
 const EXCERPT_LEADING_WORD_COUNT = 2;
 
@@ -67,19 +70,23 @@ export function findVisitMatch(
 ): SearchMatch | null {
   const dish = visit.dishes.find(({ name }) => containsWord(name, word));
   if (dish) {
-    return { field: 'dish', text: dish.name };
+    return { field: 'dish', text: dish.name, visitId: visit.id };
   }
   if (containsWord(visit.companion, word)) {
-    return { field: 'companion', text: visit.companion };
+    return { field: 'companion', text: visit.companion, visitId: visit.id };
   }
   if (containsWord(visit.notes, word)) {
-    return { field: 'notes', text: createExcerpt(visit.notes, word) };
+    return {
+      field: 'notes',
+      text: createExcerpt(visit.notes, word),
+      visitId: visit.id,
+    };
   }
   return null;
 }
 
-/** Several words often match the same field, which a row shows once. */
-export function keepFirstMatchPerField(matches: SearchMatch[]): SearchMatch[] {
+/** Several words often match the same text or the same notes, which a row shows once. */
+export function deduplicateMatches(matches: SearchMatch[]): SearchMatch[] {
   return uniqBy(matches, match =>
     match.field === 'notes' ? match.field : match.text,
   );

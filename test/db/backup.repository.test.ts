@@ -224,6 +224,20 @@ describe('the backup status', () => {
     expect(await getBackupStatus(await createTestDatabase())).toBeNull();
   });
 
+  test('reports a restore that added older visits', async () => {
+    const database = await createTestDatabase();
+    await recordBackup(database, LATER);
+
+    await restoreLog(
+      database,
+      createLog([{ visits: [{ updatedAt: EARLIER }] }]),
+    );
+
+    expect(await getBackupStatus(database)).toMatchObject({
+      hasRestoredSince: true,
+    });
+  });
+
   test('counts the visits changed after the last backup', async () => {
     const database = await createTestDatabase({
       log: createLog([

@@ -2,6 +2,10 @@ import {
   listDishNames,
   listRankedDishes,
 } from '../../src/db/repositories/dish.repository';
+import {
+  getDraft,
+  saveDraft,
+} from '../../src/db/repositories/draft.repository';
 import { readLog } from '../../src/db/repositories/log.repository';
 import {
   deletePlace,
@@ -11,6 +15,7 @@ import {
   updatePlace,
 } from '../../src/db/repositories/place.repository';
 import { createPlaceFilter } from '../../src/db/scoreQueries';
+import { createVisitFormValues } from '../../src/domain/visitForm';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { expectAtomicWrite } from '../support/expectAtomicWrite';
 import { createLog } from '../support/logBuilders';
@@ -69,6 +74,14 @@ test('updating a place keeps its visits', async () => {
   });
 });
 
+test('updating a place without a change keeps updatedAt', async () => {
+  const database = await createTestDatabase({ log: LOG });
+
+  await updatePlace(database, 'source', LOG.places[0]!);
+
+  expect((await readLog(database)).places).toEqual(LOG.places);
+});
+
 test('deleting a place deletes only its own visits and dishes', async () => {
   const database = await createTestDatabase({ log: LOG });
 
@@ -105,6 +118,21 @@ describe('mergePlace', () => {
       locality: 'York',
       latitude: 0,
       longitude: 0,
+    });
+  });
+
+  test('moves the draft to the target', async () => {
+    const database = await createTestDatabase({ log: LOG });
+    await saveDraft(database, {
+      place: { kind: 'existing', placeId: 'source' },
+      values: createVisitFormValues(),
+    });
+
+    await mergePlace(database, 'source', 'target');
+
+    expect((await getDraft(database))?.place).toEqual({
+      kind: 'existing',
+      placeId: 'target',
     });
   });
 

@@ -203,6 +203,8 @@ describe('search', () => {
     ['ramen lisbon', 'Café Lune'],
     [' Lisbon,  ramen ', 'Café Lune'],
     ['zoe tonkotsu', 'Café Lune'],
+    ['"café" lune.', 'Café Lune'],
+    ['noodle-corner', 'Noodle Corner'],
     ['100%', '100% Grill'],
     ['_', 'a_b'],
     ['風', '一風堂'],
@@ -230,7 +232,9 @@ describe('search', () => {
       { searchText: 'tonkotsu ramen' },
     );
 
-    expect(place!.matches).toEqual([{ field: 'dish', text: 'Tonkotsu ramen' }]);
+    expect(place!.matches).toMatchObject([
+      { field: 'dish', text: 'Tonkotsu ramen' },
+    ]);
   });
 
   test('the place scope does not search dishes', async () => {
@@ -253,7 +257,7 @@ describe('search', () => {
     async (searchText, expected) => {
       const [place] = await listFirstPage(PLACES, { searchText });
 
-      expect(place!.matches).toEqual(expected);
+      expect(place!.matches).toMatchObject(expected);
     },
   );
 });

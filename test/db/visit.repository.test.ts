@@ -141,6 +141,31 @@ describe('updateVisit', () => {
     );
   });
 
+  test('advances an updatedAt that is ahead of the clock', async () => {
+    const log = createLog([
+      {
+        id: 'place',
+        visits: [{ id: 'visit', updatedAt: '2999-01-01T00:00:00.000Z' }],
+      },
+    ]);
+    const database = await createTestDatabase({ log });
+
+    await updateVisit(database, 'visit', 'place', INPUT);
+
+    expect((await getVisit(database, 'visit'))?.updatedAt).toBe(
+      '2999-01-01T00:00:00.001Z',
+    );
+  });
+
+  test('keeps updatedAt when nothing changed', async () => {
+    const database = await createTestDatabase({ log: LOG });
+    const visit = await getVisit(database, 'visit');
+
+    await updateVisit(database, 'visit', 'unpinned', visit!);
+
+    expect(await getVisit(database, 'visit')).toEqual(visit);
+  });
+
   test('a removed dish is no longer found by search', async () => {
     const database = await createTestDatabase({ log: LOG });
 

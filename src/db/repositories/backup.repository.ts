@@ -2,6 +2,7 @@ import { chunk, groupBy } from 'es-toolkit/array';
 import { v4 as createUuid } from 'uuid';
 import type { Dish, Log, Timestamp } from '../../domain/types';
 import {
+  hasChanges,
   planMerge,
   summarizeMerge,
   type LocalTimestamps,
@@ -16,14 +17,16 @@ import { readAppState, writeAppState } from '../appState';
 import { queryRow, type Database, type Session } from '../database';
 import { toPlaceRow } from '../rows';
 import {
-  MAX_PARAMETER_COUNT,
   createPlaceholders,
+  MAX_PARAMETER_COUNT,
   updateRow,
 } from '../statements';
 import { insertLog } from './log.repository';
 
 interface LastBackup {
   savedAt: Timestamp;
+  /** Restored visits keep their own `updatedAt`, so they cannot be counted as newer. */
+  hasRestoredSince?: true;
 }
 
 export interface BackupStatus extends LastBackup {
@@ -47,7 +50,7 @@ export function getBackupStatus(
       'SELECT COUNT(*) AS newerVisitCount FROM visit WHERE updated_at > ?',
       [lastBackup.savedAt],
     );
-    return { savedAt: lastBackup.savedAt, newerVisitCount };
+    return { ...lastBackup, newerVisitCount };
   });
 }
 
@@ -155,6 +158,16 @@ async function applyMergePlan(
   }
 }
 
+async function markBackupOutdated(session: Session): Promise<void> {
+  const lastBackup = await readAppState<LastBackup>(session, 'last_backup');
+  if (lastBackup) {
+    await writeAppState(session, 'last_backup', {
+      ...lastBackup,
+      hasRestoredSince: true,
+    } satisfies LastBackup);
+  }
+}
+
 /** Counts what `restoreLog` would do with `log`, without writing. */
 export function previewRestore(
   database: Database,
@@ -178,6 +191,10 @@ export function restoreLog(
       `UPDATE app_state SET visits_ever_created =
          MAX(visits_ever_created, (SELECT COUNT(*) FROM visit))`,
     );
-    return summarizeMerge(plan);
+    const summary = summarizeMerge(plan);
+    if (hasChanges(summary)) {
+      await markBackupOutdated(session);
+    }
+    return summary;
   });
 }

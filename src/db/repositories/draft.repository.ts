@@ -1,6 +1,6 @@
 import type { VisitDraft } from '../../domain/visitForm';
 import { readAppState, writeAppState } from '../appState';
-import type { Database } from '../database';
+import type { Database, Session } from '../database';
 
 export interface DraftSummary extends VisitDraft {
   /** Null if the draft's place was deleted. */
@@ -36,4 +36,19 @@ export function saveDraft(
 
 export function deleteDraft(database: Database): Promise<void> {
   return saveDraft(database, null);
+}
+
+/** If the draft is for the place `sourceId`, points it at `targetId`. */
+export async function moveDraft(
+  session: Session,
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
+  const draft = await readAppState<VisitDraft>(session, 'visit_draft');
+  if (draft?.place.kind === 'existing' && draft.place.placeId === sourceId) {
+    await writeAppState(session, 'visit_draft', {
+      ...draft,
+      place: { ...draft.place, placeId: targetId },
+    });
+  }
 }

@@ -9,8 +9,8 @@ import {
 import type { PlaceSummary } from '../../domain/types';
 import { queryRow, type Database, type Session } from '../database';
 import {
-  PLACE_SUMMARY_COLUMNS,
   createYearFilter,
+  PLACE_SUMMARY_COLUMNS,
   selectPlaceStatistics,
   selectVisitScores,
   toPlaceSummary,
@@ -74,7 +74,7 @@ function listCompanionGroups(session: Session, filter: VisitFilter) {
   );
 }
 
-async function listPlaces(session: Session, filter: VisitFilter) {
+async function readPlaceStatistics(session: Session, filter: VisitFilter) {
   const rows = await session.query<PlaceSummaryRow>(
     `SELECT ${PLACE_SUMMARY_COLUMNS}
      FROM (${selectPlaceStatistics(filter.condition)}) JOIN place ON place.id = placeId
@@ -86,7 +86,7 @@ async function listPlaces(session: Session, filter: VisitFilter) {
 
 /** Ties go to the place visited last. Only that place's visits are scored. */
 async function findMostVisitedPlace(session: Session, filter: VisitFilter) {
-  const [place] = await listPlaces(session, {
+  const [place] = await readPlaceStatistics(session, {
     condition: `${filter.condition} AND visit.place_id = (
       SELECT place_id FROM visit WHERE ${filter.condition} GROUP BY place_id
       ORDER BY COUNT(*) DESC, MAX(date || created_at) DESC, place_id LIMIT 1
@@ -114,12 +114,12 @@ export async function getYearInsights(
 }
 
 /** Returns the places visited in `year` with that year's figures, most visited first. */
-export function listYearPlaces(
+function listYearPlaces(
   database: Database,
   year: number,
 ): Promise<PlaceSummary[]> {
   return database.runExclusive(session =>
-    listPlaces(session, createYearFilter(year)),
+    readPlaceStatistics(session, createYearFilter(year)),
   );
 }
 

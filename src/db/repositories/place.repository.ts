@@ -3,11 +3,13 @@ import { isEqual } from 'es-toolkit/predicate';
 import { v4 as createId } from 'uuid';
 import { getCoordinates, getStreetRegion } from '../../domain/places';
 import { normalizeText } from '../../domain/text';
+import { createEditTimestamp } from '../../domain/timestamps';
 import type {
   Coordinates,
   Place,
   PlaceInput,
   PlaceSummary,
+  Timestamp,
   VisitPlace,
 } from '../../domain/types';
 import { writeAppState } from '../appState';
@@ -21,6 +23,7 @@ import {
   type PlaceSummaryRow,
 } from '../scoreQueries';
 import { createPlaceholders, insertRows, updateRow } from '../statements';
+import { moveDraft } from './draft.repository';
 
 /** Sorts `place` rows by last visit when descending. It is NULL, and so last, without visits. */
 export const LAST_VISIT_KEY = `(
@@ -87,14 +90,22 @@ function readPlace(session: Session, placeId: string): Promise<Place> {
   );
 }
 
-function writePlace(session: Session, place: Place): Promise<void> {
-  const updatedAt = new Date().toISOString();
-  return updateRow(
-    session,
-    'place',
-    place.id,
-    toPlaceRow({ ...place, updatedAt }),
-  );
+/** Without a change, `updatedAt` stays, so that a restore can still bring a real edit. */
+async function writePlace(
+  session: Session,
+  place: Place,
+  changes: Partial<PlaceInput>,
+): Promise<void> {
+  const changedPlace = { ...place, ...changes };
+  if (!isEqual(changedPlace, place)) {
+    const updatedAt = createEditTimestamp(place.updatedAt);
+    await updateRow(
+      session,
+      'place',
+      place.id,
+      toPlaceRow({ ...changedPlace, updatedAt }),
+    );
+  }
 }
 
 /** The next Pick on map opens on the last saved pin if location is denied. */
@@ -126,7 +137,7 @@ export async function saveVisitPlace(
   }
   const place = await readPlace(session, visitPlace.placeId);
   if (visitPlace.pin && !getCoordinates(place)) {
-    await writePlace(session, { ...place, ...visitPlace.pin });
+    await writePlace(session, place, visitPlace.pin);
     await storePinRegion(session, visitPlace.pin);
   }
   return place.id;
@@ -139,7 +150,7 @@ export function updatePlace(
 ): Promise<void> {
   return database.runTransaction(async session => {
     const place = await readPlace(session, placeId);
-    await writePlace(session, { ...place, ...input });
+    await writePlace(session, place, input);
     if (!isEqual(getCoordinates(input), getCoordinates(place))) {
       await storePinRegion(session, getCoordinates(input));
     }
@@ -155,6 +166,24 @@ export function deletePlace(
   );
 }
 
+async function moveVisits(
+  session: Session,
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
+  const { lastUpdatedAt } = await queryRow<{ lastUpdatedAt: Timestamp | null }>(
+    session,
+    'SELECT MAX(updated_at) AS lastUpdatedAt FROM visit WHERE place_id = ?',
+    [sourceId],
+  );
+  if (lastUpdatedAt !== null) {
+    await session.execute(
+      'UPDATE visit SET place_id = ?, updated_at = ? WHERE place_id = ?',
+      [targetId, createEditTimestamp(lastUpdatedAt), sourceId],
+    );
+  }
+}
+
 /** Moves the source's visits to the target, fills the target's empty fields, and deletes the source. */
 export function mergePlace(
   database: Database,
@@ -167,16 +196,13 @@ export function mergePlace(
     }
     const source = await readPlace(session, sourceId);
     const target = await readPlace(session, targetId);
-    await writePlace(session, {
-      ...target,
+    await writePlace(session, target, {
       ...(getCoordinates(target) ?? getCoordinates(source)),
       address: target.address ?? source.address,
       locality: target.locality ?? source.locality,
     });
-    await session.execute(
-      'UPDATE visit SET place_id = ?, updated_at = ? WHERE place_id = ?',
-      [targetId, new Date().toISOString(), sourceId],
-    );
+    await moveVisits(session, sourceId, targetId);
+    await moveDraft(session, sourceId, targetId);
     await session.execute('DELETE FROM place WHERE id = ?', [sourceId]);
   });
 }

@@ -1,9 +1,9 @@
 import { keyBy } from 'es-toolkit/array';
 import {
+  deduplicateMatches,
   findAddressMatch,
   findVisitMatch,
   isWordVisible,
-  keepFirstMatchPerField,
   splitSearchWords,
   type PlaceListItem,
   type PlaceListOptions,
@@ -122,7 +122,7 @@ async function addMatches(
     for (const item of unexplainedItems) {
       const match = matches.get(item.id);
       if (match) {
-        item.matches = keepFirstMatchPerField([...item.matches, match]);
+        item.matches = deduplicateMatches([...item.matches, match]);
       }
     }
   }

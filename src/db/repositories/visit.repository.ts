@@ -1,8 +1,10 @@
 import { groupBy, uniqBy } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import { v4 as createId } from 'uuid';
 import { splitCompanions } from '../../domain/companions';
 import { normalizeText } from '../../domain/text';
+import { createEditTimestamp } from '../../domain/timestamps';
 import type {
   Dish,
   DishInput,
@@ -12,9 +14,9 @@ import type {
   VisitWithDishes,
 } from '../../domain/types';
 import type { SqlValue } from '../../services/database.service';
-import { queryRow, type Database, type Session } from '../database';
+import { type Database, type Session } from '../database';
 import type { Page } from '../page';
-import { DISH_COLUMNS, VISIT_COLUMNS, toDishRow, toVisitRow } from '../rows';
+import { DISH_COLUMNS, toDishRow, toVisitRow, VISIT_COLUMNS } from '../rows';
 import { createPlaceholders, insertRows, updateRow } from '../statements';
 import { saveVisitPlace } from './place.repository';
 
@@ -55,6 +57,21 @@ export function getVisit(
     const [visit] = await readVisits(session, 'WHERE visit.id = ?', [visitId]);
     return visit ?? null;
   });
+}
+
+/** Returns those of `visitIds` that are at the place, newest first. */
+export function listVisitsById(
+  database: Database,
+  placeId: string,
+  visitIds: string[],
+): Promise<VisitWithDishes[]> {
+  return database.runExclusive(session =>
+    readVisits(
+      session,
+      `WHERE visit.id IN (${createPlaceholders(visitIds.length)}) AND place_id = ? ${NEWEST_FIRST}`,
+      [...visitIds, placeId],
+    ),
+  );
 }
 
 export function listPlaceVisits(
@@ -127,18 +144,24 @@ export function updateVisit(
   input: VisitInput,
 ): Promise<void> {
   return database.runTransaction(async session => {
-    const storedVisit = await queryRow<Visit>(
+    const [storedVisit] = await readVisits(session, 'WHERE visit.id = ?', [
+      visitId,
+    ]);
+    if (!storedVisit) {
+      throw new Error(`No visit has visitId ${visitId}`);
+    }
+    const visit = { ...storedVisit, ...input, placeId };
+    // Without a change, `updatedAt` stays, so that a restore can still bring a real edit.
+    if (isEqual(visit, storedVisit)) {
+      return;
+    }
+    const updatedAt = createEditTimestamp(storedVisit.updatedAt);
+    await updateRow(
       session,
-      `SELECT ${VISIT_COLUMNS} FROM visit WHERE id = ?`,
-      [visitId],
+      'visit',
+      visitId,
+      toVisitRow({ ...visit, updatedAt }, input.dishes),
     );
-    const visit = {
-      ...storedVisit,
-      ...input,
-      placeId,
-      updatedAt: new Date().toISOString(),
-    };
-    await updateRow(session, 'visit', visitId, toVisitRow(visit, input.dishes));
     await session.execute('DELETE FROM dish WHERE visit_id = ?', [visitId]);
     await insertDishes(session, visitId, input.dishes);
   });
