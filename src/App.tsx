@@ -8,6 +8,7 @@ import { EntitlementProvider } from './contexts/EntitlementContext';
 import { QueryProvider } from './contexts/QueryProvider';
 import { ServicesContext } from './contexts/ServicesContext';
 import { ThemeProvider, useTheme } from './contexts/ThemeContext';
+import { TodayProvider } from './contexts/TodayContext';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services';
 
@@ -20,7 +21,9 @@ export function App({ services }: { services: Services }) {
             <DatabaseProvider>
               <ErrorBoundary>
                 <EntitlementProvider>
-                  <RootNavigator />
+                  <TodayProvider>
+                    <RootNavigator />
+                  </TodayProvider>
                 </EntitlementProvider>
               </ErrorBoundary>
             </DatabaseProvider>

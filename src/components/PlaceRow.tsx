@@ -1,3 +1,4 @@
+import { useToday } from '../contexts/TodayContext';
 import { formatRelativeDate } from '../domain/dates';
 import { formatPlaceCaption } from '../domain/places';
 import type { PlaceSummary } from '../domain/types';
@@ -14,6 +15,7 @@ interface PlaceRowProps extends Omit<
 
 /** `trailing` defaults to the date of the last visit. */
 export function PlaceRow({ place, ...rowProps }: PlaceRowProps) {
+  const today = useToday();
   return (
     <ListRow
       title={place.name}
@@ -26,7 +28,7 @@ export function PlaceRow({ place, ...rowProps }: PlaceRowProps) {
             color="textMuted"
             maxFontSizeMultiplier={1.3}
           >
-            {formatRelativeDate(place.lastVisitDate)}
+            {formatRelativeDate(place.lastVisitDate, today)}
           </AppText>
         )
       }

@@ -3,7 +3,8 @@ import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight
 import { StyleSheet, View } from 'react-native';
 import { FLOATING_SHADOW, RADII } from '../constants/theme.constants';
 import { useTheme } from '../contexts/ThemeContext';
-import { getCurrentYear } from '../domain/dates';
+import { useToday } from '../contexts/TodayContext';
+import { getYear } from '../domain/dates';
 import { useVisitYears } from '../hooks/useLog';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -28,7 +29,7 @@ export function YearSelector({
 }: YearSelectorProps) {
   const { colors } = useTheme();
   const { data: visitYears = [] } = useVisitYears();
-  const years = [getCurrentYear(), ...visitYears];
+  const years = [getYear(useToday()), ...visitYears];
   const earlierYears = years.filter(other => year === null || other < year);
   const laterYears = years.filter(other => year !== null && other > year);
   const isAllYearsNext =

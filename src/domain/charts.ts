@@ -1,6 +1,6 @@
 import { MAX_SCORE } from '../constants/limits.constants';
 import { createDateFormatter } from './dates';
-import { SCORE_NAMES, formatScore } from './scores';
+import { formatScore, SCORE_NAMES } from './scores';
 import { formatCount, formatInteger } from './text';
 import type { ScoreName, Scores } from './types';
 
@@ -56,8 +56,15 @@ const SEGMENT_LABEL_WIDTH = 28;
 
 export const DISH_BAR_HEIGHT = SEGMENT_HEIGHT + LABEL_ROW_HEIGHT;
 
-const formatMonthInitial = createDateFormatter({ month: 'narrow' });
-const formatMonthName = createDateFormatter({ month: 'long' });
+// The bars are Gregorian months, whichever calendar the locale defaults to.
+const formatMonthInitial = createDateFormatter({
+  month: 'narrow',
+  calendar: 'gregory',
+});
+const formatMonthName = createDateFormatter({
+  month: 'long',
+  calendar: 'gregory',
+});
 
 function getDateInMonth(monthIndex: number): string {
   return `2000-${String(monthIndex + 1).padStart(2, '0')}-15`;

@@ -35,7 +35,7 @@ export type MapItem<Entry = PlaceSummary> = { coordinates: Coordinates } & (
   | { kind: 'cluster'; clusterId: number; placeCount: number }
 );
 
-/** Zooming separates a cluster, unless its places share a spot. */
+/** Zooming separates a cluster, unless its places have the same coordinates. */
 export type ClusterExpansion =
   { kind: 'region'; region: MapRegion } | { kind: 'list'; placeIds: string[] };
 

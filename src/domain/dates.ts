@@ -22,10 +22,6 @@ export function getYear(date: CalendarDate): number {
   return Number(date.slice(0, 4));
 }
 
-export function getCurrentYear(): number {
-  return getYear(getToday());
-}
-
 /** Returns the first and last date of `year`. */
 export function getYearBounds(year: number): [CalendarDate, CalendarDate] {
   const yearText = String(year).padStart(4, '0');
@@ -69,15 +65,21 @@ export const formatFullDate = createDateFormatter({
 });
 
 /** Returns "Today", "Yesterday" or the date, with its year unless that is the current year. */
-export function formatRelativeDate(date: CalendarDate): string {
-  const daysAgo = differenceInCalendarDays(new Date(), toLocalNoon(date));
+export function formatRelativeDate(
+  date: CalendarDate,
+  today: CalendarDate,
+): string {
+  const daysAgo = differenceInCalendarDays(
+    toLocalNoon(today),
+    toLocalNoon(date),
+  );
   if (daysAgo === 0) {
     return 'Today';
   }
   if (daysAgo === 1) {
     return 'Yesterday';
   }
-  return getYear(date) === getCurrentYear()
+  return getYear(date) === getYear(today)
     ? formatDayAndMonth(date)
     : formatDayMonthAndYear(date);
 }

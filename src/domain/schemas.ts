@@ -7,6 +7,8 @@ import {
 import { isCalendarDate } from './dates';
 import { cleanText, formatInteger } from './text';
 
+const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
+
 function createTextSchema(maxLength: number) {
   return v.pipe(
     v.string('Must be text'),
@@ -19,7 +21,10 @@ function createTextSchema(maxLength: number) {
 }
 
 function createRequiredTextSchema(maxLength: number, missingMessage: string) {
-  return v.pipe(createTextSchema(maxLength), v.nonEmpty(missingMessage));
+  return v.pipe(
+    createTextSchema(maxLength),
+    v.regex(VISIBLE_CHARACTER, missingMessage),
+  );
 }
 
 /** Parses absent, null and blank text to null. */

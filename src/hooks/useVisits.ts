@@ -4,6 +4,7 @@ import {
   getVisit,
   listPlaceVisits,
   listRecentCompanions,
+  listVisitsById,
   updateVisit,
 } from '../db/repositories/visit.repository';
 import type { VisitInput, VisitPlace } from '../domain/types';
@@ -18,6 +19,12 @@ export function useVisit(visitId: string) {
 export function usePlaceVisits(placeId: string) {
   return usePagedLogQuery(['placeVisits', placeId], (database, page) =>
     listPlaceVisits(database, placeId, page),
+  );
+}
+
+export function useVisitsById(placeId: string, visitIds: string[]) {
+  return useLogQuery(['visitsById', placeId, visitIds], async database =>
+    visitIds.length === 0 ? [] : listVisitsById(database, placeId, visitIds),
   );
 }
 

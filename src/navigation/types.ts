@@ -15,14 +15,15 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
-  PlaceDetail: { placeId: string };
+  /** `matchedVisitIds` are the visits that a search matched, which are shown first. */
+  PlaceDetail: { placeId: string; matchedVisitIds?: string[] };
   PlaceDishes: { placeId: string };
   EditPlace: { placeId: string; pickedPlace?: PlaceInput };
   MergePlace: { placeId: string };
 
   VisitDetail: { visitId: string };
   EditVisit: { visitId: string; chosenPlace?: Pick<Place, 'id' | 'name'> };
-  MoveVisit: { visitId: string };
+  MoveVisit: { visitId: string; placeId: string };
 
   ChoosePlace: { isDraftPlaceDeleted: boolean } | undefined;
   AddPlace: { name: string } | undefined;

@@ -6,10 +6,11 @@ export function MoveVisitScreen({
   navigation,
   route,
 }: ScreenProps<'MoveVisit'>) {
-  const { visitId } = route.params;
+  const { visitId, placeId } = route.params;
   return (
     <PlacePicker
       header={<ScreenTitle>Where was it?</ScreenTitle>}
+      excludedPlaceId={placeId}
       emptyMessage="You have no other place."
       onSelect={({ id, name }) =>
         navigation.popTo('EditVisit', { visitId, chosenPlace: { id, name } })

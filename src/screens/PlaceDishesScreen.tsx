@@ -13,7 +13,10 @@ import type { RankedDish } from '../domain/types';
 import { usePlaceDishes } from '../hooks/usePlaces';
 import type { ScreenProps } from '../navigation/types';
 
-function formatDishCaption({ servingCount, latestScores }: RankedDish): string {
+function formatServingHistory({
+  servingCount,
+  latestScores,
+}: RankedDish): string {
   return servingCount === 1
     ? 'Eaten once'
     : joinCaption([
@@ -49,7 +52,7 @@ export function PlaceDishesScreen({ route }: ScreenProps<'PlaceDishes'>) {
               <RankedDishRow
                 dish={dish}
                 rank={index + 1}
-                caption={formatDishCaption(dish)}
+                caption={formatServingHistory(dish)}
               />
             )}
           />

@@ -10,18 +10,17 @@ import { createVisitFormValues } from '../../src/domain/visitForm';
 import { createLogWithVisits, findPaywall } from '../support/billingActions';
 import { createLog } from '../support/logBuilders';
 import { renderApp } from '../support/renderApp';
-import { fillField, openTab, pressButton } from '../support/userActions';
+import {
+  deleteAllData,
+  fillField,
+  openTab,
+  pressButton,
+} from '../support/userActions';
 
 async function typeConfirmation(text: string) {
   await openTab('Settings');
   await pressButton('Delete all data');
   await fillField('Type DELETE to confirm', text);
-}
-
-async function deleteAllData() {
-  await typeConfirmation('DELETE');
-  await pressButton('Delete all data');
-  await screen.findByText('No places yet');
 }
 
 test.each(['DELETE', 'delete', ' Delete '])(

@@ -168,6 +168,18 @@ test('resuming at the free limit opens the Paywall and keeps the draft', async (
   expect(await getDraft(database)).not.toBeNull();
 });
 
+test('a draft can be discarded at the free limit', async () => {
+  const { database, waitForIdle } = await renderWithDraft({
+    visitsEverCreated: 3,
+  });
+
+  await pressButton('Discard unfinished visit');
+  await pressAlertButton('Discard');
+  await waitForIdle();
+
+  expect(await getDraft(database)).toBeNull();
+});
+
 test('a draft whose place was deleted asks for another', async () => {
   const { database } = await renderWithDraft({ placeId: 'deleted' });
   await pressButton('Resume');

@@ -1,11 +1,10 @@
 import { screen, within } from '@testing-library/react-native';
-import { getCurrentYear } from '../../src/domain/dates';
 import { findPaywall } from '../support/billingActions';
 import { renderInsights } from '../support/insightsActions';
 import { pressAlertButton } from '../support/standInActions';
 import { openTab, pressButton } from '../support/userActions';
 
-const YEAR = getCurrentYear();
+const YEAR = new Date().getFullYear();
 const date = `${YEAR}-01-01`;
 const DAN_DAN = { name: 'Dan dan', food: 8, vibe: 6, value: 9 };
 

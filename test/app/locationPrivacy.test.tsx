@@ -10,7 +10,7 @@ import { getMapState, moveMap, pressMap } from '../support/MapViewStub';
 import { openPicker, PIN, savePickedPlace } from '../support/pickerActions';
 import { renderApp } from '../support/renderApp';
 import { pressAlertButton } from '../support/standInActions';
-import { pressBack, pressButton } from '../support/userActions';
+import { deleteAllData, pressBack, pressButton } from '../support/userActions';
 
 const DEVICE_POSITION = { latitude: 53.812345, longitude: -1.554321 };
 const PARIS_REGION = {
@@ -197,13 +197,7 @@ describe('with location denied', () => {
 
   test('opens on the world again after Delete all data', async () => {
     await renderAppAfterViewingParis();
-    await userEvent.press(screen.getByLabelText('Settings'));
-    await pressButton(/Delete all data/);
-    await userEvent.paste(
-      await screen.findByLabelText('Type DELETE to confirm'),
-      'DELETE',
-    );
-    await pressButton('Delete all data');
+    await deleteAllData();
 
     await openPicker();
 

@@ -1,5 +1,4 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { getCurrentYear } from '../../src/domain/dates';
 import { getStreetRegion } from '../../src/domain/places';
 import { fitRegion } from '../../src/domain/regions';
 import { createLog, type PlaceOutline } from '../support/logBuilders';
@@ -13,7 +12,7 @@ import { renderApp, type RenderAppOptions } from '../support/renderApp';
 import { pressAlertButton } from '../support/standInActions';
 import { pressBack, pressButton } from '../support/userActions';
 
-const YEAR = getCurrentYear();
+const YEAR = new Date().getFullYear();
 const VISIT = { date: `${YEAR}-01-01` };
 const EARLIER_VISIT = { date: `${YEAR - 1}-12-31` };
 const LEEDS = { latitude: 53.8, longitude: -1.55 };

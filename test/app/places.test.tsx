@@ -93,6 +93,17 @@ describe('the list', () => {
     await waitFor(() => expect(getListedNames()).toEqual(['Café Lune']));
   });
 
+  test('a place opened from a search shows the matching visit first', async () => {
+    await renderApp({ log: LOG });
+    await fillField(SEARCH_LABEL, 'miso');
+
+    await pressButton(/Miso ramen/);
+
+    expect(await screen.findByLabelText('From your search')).toHaveTextContent(
+      /Feb.*2024.*Miso ramen/,
+    );
+  });
+
   test('a search with no result says so', async () => {
     await renderApp({ log: LOG });
 
@@ -251,6 +262,17 @@ describe('Edit place', () => {
 
     expect(await screen.findByText(/Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Café Sol');
+  });
+
+  test('does not offer merging while there are unsaved changes', async () => {
+    await renderApp({ log: LOG });
+    await openPlaceEditor('Café Lune');
+
+    await fillField('Address', '2 Rua Nova');
+
+    expect(
+      screen.getByRole('button', { name: /Merge into another place/ }),
+    ).toBeDisabled();
   });
 
   test('merging opens the remaining place with every visit', async () => {

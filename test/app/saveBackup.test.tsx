@@ -5,7 +5,7 @@ import { createTestDatabase } from '../support/createTestDatabase';
 import { sortLog } from '../support/logBuilders';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
 import { pressAlertButton } from '../support/standInActions';
-import { pressButton } from '../support/userActions';
+import { deleteAllData, pressButton } from '../support/userActions';
 
 const LOG = readFixtureLog();
 
@@ -116,16 +116,6 @@ describe('Export as a spreadsheet', () => {
 });
 
 describe('Delete all data', () => {
-  async function deleteAllData() {
-    await pressButton('Delete all data');
-    await userEvent.paste(
-      await screen.findByLabelText('Type DELETE to confirm'),
-      'delete',
-    );
-    await pressButton('Delete all data');
-    await screen.findByText('No places yet');
-  }
-
   test('removes the cached copy of a shared spreadsheet', async () => {
     const { files, waitForIdle } = await openSettings();
     await pressButton('Export as a spreadsheet');

@@ -1,7 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 import { MAX_MARKER_COUNT } from '../../src/domain/clusters';
-import { getCurrentYear } from '../../src/domain/dates';
 import { PAGE_LAYOUTS } from '../../src/export/yearDocument/paper';
 import { getTableRows } from '../support/documentText';
 import {
@@ -10,14 +9,9 @@ import {
   renderYearExport,
 } from '../support/insightsActions';
 import { getMapState, SNAPSHOT_DATA_URI } from '../support/MapViewStub';
-import {
-  fillField,
-  openTab,
-  pressBack,
-  pressButton,
-} from '../support/userActions';
+import { deleteAllData, pressBack, pressButton } from '../support/userActions';
 
-const YEAR = getCurrentYear();
+const YEAR = new Date().getFullYear();
 const VISIT = { date: `${YEAR}-01-01` };
 const EARLIER_VISIT = { date: `${YEAR - 1}-12-31` };
 const DAN_DAN = { name: 'Dan dan', food: 8, vibe: 6, value: 9 };
@@ -153,11 +147,7 @@ test('Delete all data removes the exported PDF from the cache', async () => {
   expect(app.files.cachedFiles.size).toBe(1);
 
   await pressBack();
-  await openTab('Settings');
-  await pressButton('Delete all data');
-  await fillField('Type DELETE to confirm', 'DELETE');
-  await pressButton('Delete all data');
-  await screen.findByText('No places yet');
+  await deleteAllData();
 
   expect(app.files.cachedFiles.size).toBe(0);
 });

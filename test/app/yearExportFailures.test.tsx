@@ -140,7 +140,7 @@ test('a sheet that fails to open is reported', async () => {
   expect(await screen.findByText('Couldn’t share the PDF')).toBeOnTheScreen();
 });
 
-test('closing the sheet shows no alert', async () => {
+test('a share sheet that reports no outcome shows no alert', async () => {
   const app = await renderYearExport(PLACES);
 
   await exportDocument(app);

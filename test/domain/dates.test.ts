@@ -47,20 +47,20 @@ test('formats the stored day of the month', () => {
 });
 
 describe('formatRelativeDate', () => {
-  beforeEach(() => jest.useFakeTimers({ now: new Date(2026, 2, 5, 0, 10) }));
+  const TODAY = '2026-03-05';
 
   test.each([
     ['2026-03-05', 'Today'],
     ['2026-03-04', 'Yesterday'],
   ])('names %s as %s', (date, expected) => {
-    expect(formatRelativeDate(date)).toBe(expected);
+    expect(formatRelativeDate(date, TODAY)).toBe(expected);
   });
 
   test('omits the current year', () => {
-    expect(formatRelativeDate('2026-01-20')).not.toContain('2026');
+    expect(formatRelativeDate('2026-01-20', TODAY)).not.toContain('2026');
   });
 
   test('includes an earlier year', () => {
-    expect(formatRelativeDate('2025-12-20')).toContain('2025');
+    expect(formatRelativeDate('2025-12-20', TODAY)).toContain('2025');
   });
 });

@@ -4,6 +4,7 @@ import { generateLog } from '../../dev/datasets/generateLog';
 import type { Log } from '../../src/domain/types';
 import { createBackupFile } from '../../src/export/backup/createBackupFile';
 import { sortLog } from '../support/logBuilders';
+import { pickBackup } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 async function saveBackup(page: Page): Promise<string> {
@@ -12,18 +13,6 @@ async function saveBackup(page: Page): Promise<string> {
   await page.getByRole('button', { name: 'Save a backup' }).click();
   await page.getByRole('button', { name: 'OK' }).click();
   return readFile(await (await download).path(), 'utf8');
-}
-
-async function pickBackup(page: Page, text: string): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Restore a backup' }).click();
-  await (
-    await fileChooser
-  ).setFiles({
-    name: 'backup.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(text),
-  });
 }
 
 function parseLog(backupText: string): Log {

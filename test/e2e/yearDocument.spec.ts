@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
 import { range, sum } from 'es-toolkit/math';
 import { extractText } from 'unpdf';
-import { getCurrentYear } from '../../src/domain/dates';
 import type { YearContent } from '../../src/domain/insights';
 import {
-  MAP_IMAGE_SIZE,
   createYearDocument,
+  MAP_IMAGE_SIZE,
 } from '../../src/export/yearDocument';
 import { PAPER_SIZES } from '../../src/export/yearDocument/paper';
 import type { PdfRequest } from '../../src/services/print.service';
@@ -82,7 +81,7 @@ test('the exported sample year prints with its text and its map', async ({
   context,
   openApp,
 }) => {
-  const year = getCurrentYear();
+  const year = new Date().getFullYear();
   await openApp({ dataset: 'sample', plan: 'lifetime' });
   await page.getByRole('tab', { name: 'Insights' }).click();
   await page.getByRole('button', { name: 'Export year' }).click();

@@ -71,3 +71,11 @@ export async function saveVisit(): Promise<void> {
   await pressButton('Save visit');
   await screen.findByRole('button', { name: 'Delete visit' });
 }
+
+export async function deleteAllData(): Promise<void> {
+  await openTab('Settings');
+  await pressButton('Delete all data');
+  await fillField('Type DELETE to confirm', 'DELETE');
+  await pressButton('Delete all data');
+  await screen.findByText('No places yet');
+}

@@ -4,7 +4,7 @@ import {
   type Figure,
   type YearInsights,
 } from '../../domain/insights';
-import { SCORE_NAMES, formatScore } from '../../domain/scores';
+import { formatScore, SCORE_NAMES } from '../../domain/scores';
 import { countCodePoints } from '../../domain/text';
 import type { Scores } from '../../domain/types';
 import { renderLegendKey, renderMonthChart, renderScoreRing } from './charts';
@@ -41,7 +41,7 @@ function renderCompanion({ name }: Companion): Markup {
   </div>`;
 }
 
-/** `map` is the map image, a sentence in its place, or null. */
+/** `map` is the map image, a sentence that replaces it, or null. */
 export function renderCover(
   insights: YearInsights,
   map: Markup | null,

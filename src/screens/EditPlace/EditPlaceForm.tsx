@@ -97,7 +97,8 @@ export function EditPlaceForm({ place, pickedPlace }: EditPlaceFormProps) {
         <MenuRow
           icon={faCodeMerge}
           label="Merge into another place"
-          detail="Keeps every visit"
+          detail={form.dirty ? 'Save your changes first' : 'Keeps every visit'}
+          isDisabled={form.dirty}
           onPress={() =>
             navigation.navigate('MergePlace', { placeId: place.id })
           }

@@ -7,7 +7,8 @@ import { ScreenTitle } from '../../components/Titles';
 import { YearSelector } from '../../components/YearSelector';
 import { SPACING } from '../../constants/theme.constants';
 import { useEntitlement } from '../../contexts/EntitlementContext';
-import { getCurrentYear } from '../../domain/dates';
+import { useToday } from '../../contexts/TodayContext';
+import { getYear } from '../../domain/dates';
 import { EmptyYear } from './EmptyYear';
 import { ExportCard } from './ExportCard';
 import { Highlights } from './Highlights';
@@ -18,7 +19,8 @@ import { TopDishes } from './TopDishes';
 
 function UnlockedInsights() {
   const [selectedYear, setSelectedYear] = useState<number>();
-  const year = selectedYear ?? getCurrentYear();
+  const currentYear = getYear(useToday());
+  const year = selectedYear ?? currentYear;
   const insightsQuery = useYearInsights(year);
   return (
     <TabScreen>

@@ -14,7 +14,7 @@ interface EmptyMapProps extends MapPlaces {
   onSelectYear: (year: number) => void;
 }
 
-/** Takes the place of the map when none of `places` has a pin. */
+/** Replaces the map when none of `places` has a pin. */
 export function EmptyMap({ year, places, onSelectYear }: EmptyMapProps) {
   const navigation = useNavigation();
   const latestYear = useVisitYears().data?.[0];

@@ -8,7 +8,8 @@ import { NEW_VISIT_BUTTON_CLEARANCE } from '../../components/NewVisitButton';
 import { QueryView } from '../../components/QueryView';
 import { YearSelector } from '../../components/YearSelector';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme.constants';
-import { getCurrentYear } from '../../domain/dates';
+import { useToday } from '../../contexts/TodayContext';
+import { getYear } from '../../domain/dates';
 import { getCoordinates } from '../../domain/places';
 import { EmptyMap } from './EmptyMap';
 import { useMapPlaces } from './hooks/useMapPlaces';
@@ -20,7 +21,8 @@ export function YearMap() {
   const tabBarHeight = useBottomTabBarHeight();
   // Undefined follows the current year, which can change while the app is open.
   const [selectedYear, setSelectedYear] = useState<number | null>();
-  const year = selectedYear === undefined ? getCurrentYear() : selectedYear;
+  const currentYear = getYear(useToday());
+  const year = selectedYear === undefined ? currentYear : selectedYear;
   const query = useMapPlaces(year);
   const hasPins = query.data?.places.some(getCoordinates) ?? false;
   const controlsTop = insets.top + SPACING.md;

@@ -12,7 +12,7 @@ import type { PlaceSummary } from '../../domain/types';
 import { useConfirmedPlaceDeletion } from '../../hooks/useConfirmedPlaceDeletion';
 import { usePlace, usePlaceDishes } from '../../hooks/usePlaces';
 import { useStartVisit } from '../../hooks/useStartVisit';
-import { usePlaceVisits } from '../../hooks/useVisits';
+import { usePlaceVisits, useVisitsById } from '../../hooks/useVisits';
 import type { ScreenProps } from '../../navigation/types';
 import { combineQueries } from '../../utils/combineQueries';
 import { PlaceOverview } from './PlaceOverview';
@@ -22,11 +22,12 @@ export function PlaceDetailScreen({
   navigation,
   route,
 }: ScreenProps<'PlaceDetail'>) {
-  const { placeId } = route.params;
+  const { placeId, matchedVisitIds = [] } = route.params;
   const visitsQuery = usePlaceVisits(placeId);
   const query = combineQueries({
     place: usePlace(placeId),
     dishes: usePlaceDishes(placeId),
+    matchedVisits: useVisitsById(placeId, matchedVisitIds),
     visits: visitsQuery,
   });
   const { startVisit } = useStartVisit();
@@ -50,7 +51,7 @@ export function PlaceDetailScreen({
 
   return (
     <QueryView query={query}>
-      {({ place, dishes, visits }) =>
+      {({ place, dishes, matchedVisits, visits }) =>
         place === null ? (
           <DeletedState recordName="place" />
         ) : (
@@ -61,7 +62,13 @@ export function PlaceDetailScreen({
               pagedQuery={visitsQuery}
               keyExtractor={visit => visit.id}
               bottomPadding={SPACING.lg}
-              header={<PlaceOverview place={place} dishes={dishes} />}
+              header={
+                <PlaceOverview
+                  place={place}
+                  dishes={dishes}
+                  matchedVisits={matchedVisits}
+                />
+              }
               renderRow={visit => <VisitRow visit={visit} />}
             />
             <BottomBar>

@@ -3,18 +3,28 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { PlaceMiniMap } from '../../components/PlaceMiniMap';
 import { ScoreSummary } from '../../components/ScoreSummary';
-import { ScreenTitle, SectionTitle } from '../../components/Titles';
+import { GroupTitle, ScreenTitle, SectionTitle } from '../../components/Titles';
 import { SPACING } from '../../constants/theme.constants';
 import { formatFullAddress, formatVisitCount } from '../../domain/places';
-import type { PlaceSummary, RankedDish } from '../../domain/types';
+import type {
+  PlaceSummary,
+  RankedDish,
+  VisitWithDishes,
+} from '../../domain/types';
 import { BestDishes } from './BestDishes';
+import { VisitRow } from './VisitRow';
 
 interface PlaceOverviewProps {
   place: PlaceSummary;
   dishes: RankedDish[];
+  matchedVisits: VisitWithDishes[];
 }
 
-export function PlaceOverview({ place, dishes }: PlaceOverviewProps) {
+export function PlaceOverview({
+  place,
+  dishes,
+  matchedVisits,
+}: PlaceOverviewProps) {
   const address = formatFullAddress(place);
   return (
     <View style={styles.overview}>
@@ -26,6 +36,19 @@ export function PlaceOverview({ place, dishes }: PlaceOverviewProps) {
           </AppText>
         )}
       </View>
+      {matchedVisits.length > 0 && (
+        <Card
+          hasRows
+          color="accentSoft"
+          role="group"
+          aria-label="From your search"
+        >
+          <GroupTitle>From your search</GroupTitle>
+          {matchedVisits.map(visit => (
+            <VisitRow key={visit.id} visit={visit} />
+          ))}
+        </Card>
+      )}
       <PlaceMiniMap place={place} />
       <Card>
         <ScoreSummary scores={place.scores} />

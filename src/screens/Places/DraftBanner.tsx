@@ -1,17 +1,40 @@
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
 import { SPACING } from '../../constants/theme.constants';
+import { useToday } from '../../contexts/TodayContext';
 import { formatRelativeDate } from '../../domain/dates';
 import { joinCaption } from '../../domain/text';
-import { useDraft } from '../../hooks/useDraft';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useDeleteDraft, useDraft } from '../../hooks/useDraft';
+import { useFailureAlert } from '../../hooks/useFailureAlert';
 import { useStartVisit } from '../../hooks/useStartVisit';
 
 /** Offers the unsaved visit, if there is one. */
 export function DraftBanner() {
   const { data: draft } = useDraft();
   const { resumeDraft } = useStartVisit();
+  const { mutate: deleteDraft } = useDeleteDraft();
+  const requestConfirmation = useConfirmation();
+  const showFailureAlert = useFailureAlert();
+  const today = useToday();
+
+  async function confirmDiscarding() {
+    const isConfirmed = await requestConfirmation({
+      title: 'Discard this visit?',
+      message: 'It hasn’t been saved. This can’t be undone.',
+      confirmLabel: 'Discard',
+    });
+    if (isConfirmed) {
+      deleteDraft(undefined, {
+        onError: () => showFailureAlert('Couldn’t discard this visit'),
+      });
+    }
+  }
+
   if (!draft) {
     return null;
   }
@@ -22,11 +45,17 @@ export function DraftBanner() {
         <AppText variant="caption" color="textMuted" numberOfLines={2}>
           {joinCaption([
             draft.placeName,
-            formatRelativeDate(draft.values.date),
+            formatRelativeDate(draft.values.date, today),
           ])}
         </AppText>
       </View>
       <Button label="Resume" isCompact onPress={() => resumeDraft(draft)} />
+      <IconButton
+        icon={faXmark}
+        size={16}
+        label="Discard unfinished visit"
+        onPress={confirmDiscarding}
+      />
     </Card>
   );
 }
@@ -35,9 +64,9 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+
     paddingVertical: SPACING.md,
-    paddingRight: SPACING.md,
+    paddingRight: 0,
   },
-  text: { flex: 1 },
+  text: { flex: 1, marginRight: SPACING.sm },
 });

@@ -14,7 +14,6 @@ import { SearchField } from '../../components/SearchField';
 import { ScreenTitle } from '../../components/Titles';
 import { SPACING } from '../../constants/theme.constants';
 import type { LogCounts } from '../../db/repositories/log.repository';
-import { getToday } from '../../domain/dates';
 import type { PlaceListItem, PlaceSort } from '../../domain/search';
 import { formatCount, joinCaption } from '../../domain/text';
 import { useConfirmedPlaceDeletion } from '../../hooks/useConfirmedPlaceDeletion';
@@ -43,7 +42,10 @@ export function PlaceList({ counts }: { counts: LogCounts }) {
   const query = usePlaceList({ sort, searchText, searchScope: 'log' });
   const { startVisit } = useStartVisit();
   const openPlace = useStableCallback((place: PlaceListItem) =>
-    navigation.navigate('PlaceDetail', { placeId: place.id }),
+    navigation.navigate('PlaceDetail', {
+      placeId: place.id,
+      matchedVisitIds: place.matches.flatMap(match => match.visitId ?? []),
+    }),
   );
   const startVisitAtPlace = useStableCallback((place: PlaceListItem) =>
     startVisit(place.id),
@@ -52,7 +54,6 @@ export function PlaceList({ counts }: { counts: LogCounts }) {
   const openRowRef = useRef<SwipeableMethods>(null);
   const listRef = useRef<FlashListRef<PlaceListItem>>(null);
   useScrollToTop(listRef);
-  const today = getToday();
 
   return (
     <RowList
@@ -86,8 +87,6 @@ export function PlaceList({ counts }: { counts: LogCounts }) {
       }
       renderRow={place => (
         <SwipeablePlaceRow
-          // A memoised row would still show "Today" on the next day.
-          key={today}
           place={place}
           openRowRef={openRowRef}
           onOpen={openPlace}

@@ -7,6 +7,7 @@ import { ErrorMessage } from '../../components/ErrorMessage';
 import { Icon } from '../../components/Icon';
 import { SPACING } from '../../constants/theme.constants';
 import { useServices } from '../../contexts/ServicesContext';
+import { useToday } from '../../contexts/TodayContext';
 import { formatRelativeDate } from '../../domain/dates';
 import type { CalendarDate } from '../../domain/types';
 
@@ -19,7 +20,7 @@ interface DateFieldProps {
 export function DateField({ date, error, onChange }: DateFieldProps) {
   const { DatePicker } = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const dateText = formatRelativeDate(date);
+  const dateText = formatRelativeDate(date, useToday());
 
   function togglePicker() {
     Keyboard.dismiss();

@@ -63,7 +63,10 @@ function EditVisitForm({ visit, place }: EditVisitFormProps) {
       placeName={place.name}
       placeId={place.id}
       onChangePlace={() =>
-        navigation.navigate('MoveVisit', { visitId: visit.id })
+        navigation.navigate('MoveVisit', {
+          visitId: visit.id,
+          placeId: place.id,
+        })
       }
     />
   );

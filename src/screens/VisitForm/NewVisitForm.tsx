@@ -1,6 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit/predicate';
 import { useMemo, useState } from 'react';
+import { FreeVisitsNotice } from '../../components/FreeVisitsNotice';
 import { useServices } from '../../contexts/ServicesContext';
 import type { VisitInput, VisitPlace } from '../../domain/types';
 import {
@@ -70,14 +71,29 @@ export function NewVisitForm({
       ],
       dismissLabel: 'Keep editing',
     });
+    if (actionId === 'discard') {
+      await leaveAfter(discardDraft, continueLeaving);
+    } else if (actionId === 'keep') {
+      await leaveAfter(keepDraft, () =>
+        navigation.dispatch(closeNewVisitFlow(null)),
+      );
+    }
+  }
+
+  /** The form for the next chosen place starts from the stored draft. */
+  function changePlace() {
+    leaveAfter(keepDraft, () =>
+      navigation.dispatch(StackActions.popTo('ChoosePlace')),
+    );
+  }
+
+  async function leaveAfter(
+    writeDraft: () => Promise<void>,
+    navigate: () => void,
+  ) {
     try {
-      if (actionId === 'discard') {
-        await discardDraft();
-        continueLeaving();
-      } else if (actionId === 'keep') {
-        await keepDraft();
-        leaveScreen(() => navigation.dispatch(closeNewVisitFlow(null)));
-      }
+      await writeDraft();
+      leaveScreen(navigate);
     } catch {
       showFailureAlert('Couldn’t update your draft');
     }
@@ -88,6 +104,9 @@ export function NewVisitForm({
       form={form}
       placeName={placeName}
       placeId={place.kind === 'existing' ? place.placeId : null}
-    />
+      onChangePlace={changePlace}
+    >
+      <FreeVisitsNotice />
+    </VisitForm>
   );
 }

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -16,12 +17,12 @@ import { DateField } from './DateField';
 import { DishList } from './DishList';
 import type { VisitFormState } from './hooks/useVisitForm';
 
-interface VisitFormProps {
+interface VisitFormProps extends PropsWithChildren {
   form: VisitFormState;
   placeName: string;
   /** Null for a place that is not saved yet. */
   placeId: string | null;
-  onChangePlace?: () => void;
+  onChangePlace: () => void;
 }
 
 function getSubmitError(form: VisitFormState): string | undefined {
@@ -36,6 +37,7 @@ export function VisitForm({
   placeName,
   placeId,
   onChangePlace,
+  children,
 }: VisitFormProps) {
   const { values, errors, setFieldValue } = form;
   return (
@@ -56,13 +58,12 @@ export function VisitForm({
         <AppText role="heading" variant="heading" style={styles.placeName}>
           {placeName}
         </AppText>
-        {onChangePlace && (
-          <Chip
-            label="Change"
-            aria-label="Change place"
-            onPress={onChangePlace}
-          />
-        )}
+
+        <Chip
+          label="Change"
+          aria-label="Change place"
+          onPress={onChangePlace}
+        />
       </View>
       <Card hasRows>
         <DateField
@@ -91,6 +92,7 @@ export function VisitForm({
         lengthLimit={TEXT_LIMITS.notes}
         onChangeText={notes => setFieldValue('notes', notes)}
       />
+      {children}
     </FormScreen>
   );
 }

@@ -106,6 +106,15 @@ export const LOG_SCENES: Scene[] = [
     readyText: 'Add a pin',
   },
   {
+    name: 'place-detail-from-search',
+    parameters: PRO_SAMPLE,
+    async open(page) {
+      await page.getByRole('searchbox').fill('noodle mapo');
+      await pressButton(page, /Noodle Corner.*Mapo/);
+    },
+    readyText: 'From your search',
+  },
+  {
     name: 'place-dishes',
     parameters: PRO_SAMPLE,
     async open(page) {

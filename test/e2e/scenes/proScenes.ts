@@ -15,7 +15,7 @@ async function openPicker(page: Page) {
   await pressButton(page, 'Pick on map');
 }
 
-async function dropPin(page: Page) {
+async function dropPinAtCenter(page: Page) {
   await openPicker(page);
   await getVisibleText(page, /^Move the map/).waitFor();
   await pressButton(page, 'Drop a pin in the middle');
@@ -38,7 +38,7 @@ export const PRO_SCENES: Scene[] = [
   {
     name: 'pick-on-map',
     parameters: FRESH_INSTALL,
-    open: dropPin,
+    open: dropPinAtCenter,
     readyText: 'Tap the map to move the pin',
   },
   {
@@ -50,7 +50,7 @@ export const PRO_SCENES: Scene[] = [
   {
     name: 'pick-on-map-no-address',
     parameters: { ...FRESH_INSTALL, geocoder: 'failing' },
-    open: dropPin,
+    open: dropPinAtCenter,
     readyText: 'No address found',
   },
   {

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
-import { openTab, pressButton } from '../support/actions';
+import { openTab, pickBackup, pressButton } from '../support/actions';
 import { FREE_SAMPLE, FRESH_INSTALL, PRO_SAMPLE, type Scene } from './scene';
 
-const BACKUP = readFileSync('test/fixtures/backups/version-1.json');
+const BACKUP = readFileSync('test/fixtures/backups/version-1.json', 'utf8');
 
 function openPaywall(page: Page) {
   return pressButton(page, 'New visit');
@@ -17,18 +17,6 @@ async function buyAnnualPlan(page: Page) {
 async function openSettingsRow(page: Page, name: string) {
   await openTab(page, 'Settings');
   await pressButton(page, name);
-}
-
-async function pickBackup(page: Page, buffer: Buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Restore a backup');
-  await (
-    await fileChooser
-  ).setFiles({
-    name: 'Platenote backup.json',
-    mimeType: 'application/json',
-    buffer,
-  });
 }
 
 export const SETTINGS_SCENES: Scene[] = [
@@ -104,7 +92,7 @@ export const SETTINGS_SCENES: Scene[] = [
   {
     name: 'restore-refused',
     parameters: FRESH_INSTALL,
-    open: page => pickBackup(page, BACKUP.subarray(0, BACKUP.length / 2)),
+    open: page => pickBackup(page, BACKUP.slice(0, BACKUP.length / 2)),
     readyText: 'Choose another file',
   },
 ];

@@ -14,3 +14,15 @@ export async function openVisitForm(page: Page) {
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Lina');
   await pressButton(page, 'Use this place');
 }
+
+export async function pickBackup(page: Page, text: string) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Restore a backup');
+  await (
+    await fileChooser
+  ).setFiles({
+    name: 'platenote-backup.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(text),
+  });
+}
