@@ -22,6 +22,7 @@
 
 .phone :is(input, textarea) {
   outline: none;
+  text-overflow: ellipsis;
   caret-color: var(--accent);
 }
 

@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     borderRadius: RADII.field,
   },
-  input: { flex: 1 },
+  input: { flex: 1, marginRight: SPACING.sm },
 });

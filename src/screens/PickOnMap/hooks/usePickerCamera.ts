@@ -29,7 +29,9 @@ export function usePickerCamera(initialRegion: MapRegion, opensOnPin: boolean) {
   function centerOnDevice(position: Coordinates) {
     mayRevealDeviceRef.current = true;
     setShowsUserLocation(true);
-    mapRef.current?.animateToRegion(getStreetRegion(position));
+    // The map reports its region only after the animation, and a pin can be dropped before that.
+    regionRef.current = getStreetRegion(position);
+    mapRef.current?.animateToRegion(regionRef.current);
   }
 
   async function locateDevice() {
