@@ -2,13 +2,16 @@ import { useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { TEXT_LIMITS } from '../constants/limits.constants';
 import { SPACING } from '../constants/theme.constants';
+import { useFontScale } from '../hooks/useFontScale';
 import type { PlaceForm } from '../hooks/usePlaceForm';
 import { getVisibleError } from '../utils/formErrors';
 import { TextField } from './TextField';
 
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
+
 interface PlaceFieldsProps {
   form: PlaceForm;
-  /** Puts the address and the locality side by side. */
+  /** Puts the address and the locality side by side, unless the text is large. */
   isCompact?: boolean;
   isNameFocused?: boolean;
 }
@@ -18,6 +21,8 @@ export function PlaceFields({
   isCompact = false,
   isNameFocused = false,
 }: PlaceFieldsProps) {
+  const fontScale = useFontScale();
+  const isSideBySide = isCompact && fontScale <= MAX_SIDE_BY_SIDE_FONT_SCALE;
   const addressRef = useRef<TextInput>(null);
   const localityRef = useRef<TextInput>(null);
 
@@ -43,7 +48,7 @@ export function PlaceFields({
         submitBehavior="submit"
         onSubmitEditing={() => addressRef.current?.focus()}
       />
-      <View style={isCompact ? styles.row : styles.fields}>
+      <View style={isSideBySide ? styles.row : styles.fields}>
         <TextField
           {...getFieldProps('address')}
           ref={addressRef}
@@ -53,7 +58,7 @@ export function PlaceFields({
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => localityRef.current?.focus()}
-          containerStyle={isCompact && styles.address}
+          containerStyle={isSideBySide && styles.address}
         />
         <TextField
           {...getFieldProps('locality')}
@@ -62,7 +67,7 @@ export function PlaceFields({
           placeholder="Optional"
           lengthLimit={TEXT_LIMITS.locality}
           enterKeyHint="done"
-          containerStyle={isCompact && styles.locality}
+          containerStyle={isSideBySide && styles.locality}
         />
       </View>
     </View>

@@ -11,7 +11,11 @@ import { joinCaption } from '../../domain/text';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useDeleteDraft, useDraft } from '../../hooks/useDraft';
 import { useFailureAlert } from '../../hooks/useFailureAlert';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useStartVisit } from '../../hooks/useStartVisit';
+
+/** With less room than this, the buttons wrap below the text. */
+const MIN_TEXT_WIDTH = 120;
 
 /** Offers the unsaved visit, if there is one. */
 export function DraftBanner() {
@@ -21,6 +25,7 @@ export function DraftBanner() {
   const requestConfirmation = useConfirmation();
   const showFailureAlert = useFailureAlert();
   const today = useToday();
+  const fontScale = useFontScale();
 
   async function confirmDiscarding() {
     const isConfirmed = await requestConfirmation({
@@ -40,7 +45,7 @@ export function DraftBanner() {
   }
   return (
     <Card color="accentSoft" style={styles.banner}>
-      <View style={styles.text}>
+      <View style={[styles.text, { minWidth: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText variant="title">Unfinished visit</AppText>
         <AppText variant="caption" color="textMuted" numberOfLines={2}>
           {joinCaption([
@@ -63,6 +68,8 @@ export function DraftBanner() {
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.sm,
     alignItems: 'center',
 
     paddingVertical: SPACING.md,
