@@ -6,6 +6,7 @@ import { createLog } from '../support/logBuilders';
 import {
   dragPin,
   getMapState,
+  MapViewStub,
   moveMap,
   pressMap,
 } from '../support/MapViewStub';
@@ -91,6 +92,21 @@ describe('the pin', () => {
     await renderApp({ location: 'denied' });
     await openPicker();
     await moveMap({ ...PIN, latitudeDelta: 1, longitudeDelta: 1 });
+
+    await pressButton('Drop a pin in the middle');
+
+    expect(getMapState().markers).toMatchObject([{ coordinates: PIN }]);
+  });
+
+  test('is dropped at the device while the map is still moving there', async () => {
+    await renderApp({
+      location: PIN,
+      services: {
+        MapView: props => <MapViewStub {...props} onRegionChange={undefined} />,
+      },
+    });
+    await openPicker();
+    await screen.findByText('Move the map and tap to drop a pin.');
 
     await pressButton('Drop a pin in the middle');
 
