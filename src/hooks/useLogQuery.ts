@@ -15,7 +15,6 @@ import { FIRST_PAGE, getNextPage, type Page } from '../db/page';
 export const LOG_QUERY_KEY = 'log';
 
 interface LogQueryOptions {
-  isEnabled?: boolean;
   /** Keeps the previous key's data on screen until the new key has loaded. */
   keepsPreviousData?: boolean;
 }
@@ -23,12 +22,12 @@ interface LogQueryOptions {
 /** A covered screen does not refetch after a write; it does when it regains focus. */
 function useQueryOptions(
   key: unknown[],
-  { isEnabled = true, keepsPreviousData = false }: LogQueryOptions,
+  { keepsPreviousData = false }: LogQueryOptions,
 ) {
   const isFocused = useIsFocused();
   return {
     queryKey: [LOG_QUERY_KEY, ...key],
-    enabled: isEnabled && isFocused,
+    enabled: isFocused,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   };
 }
