@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { openTab, pressButton } from '../support/actions';
 import {
+  fillField,
   FREE_SAMPLE,
   FRESH_INSTALL,
   getVisibleText,
@@ -19,6 +20,16 @@ async function dropPinAtCenter(page: Page) {
   await openPicker(page);
   await getVisibleText(page, /^Move the map/).waitFor();
   await pressButton(page, 'Drop a pin in the middle');
+}
+
+async function saveVisitAtDevice(page: Page, name: string) {
+  await dropPinAtCenter(page);
+  await getVisibleText(page, 'Tap the map to move the pin').waitFor();
+  await fillField(page, 'Name', name);
+  await pressButton(page, 'Use this place');
+  await pressButton(page, 'Save visit');
+  await page.getByRole('button', { name: 'Delete visit' }).waitFor();
+  await page.reload();
 }
 
 async function openPreviousYear(page: Page, tabName: string) {
@@ -74,6 +85,17 @@ export const PRO_SCENES: Scene[] = [
       await pressButton(page, /not on map/);
     },
     readyText: 'Add pin',
+  },
+  {
+    name: 'map-cluster-places',
+    parameters: PRO_FRESH_INSTALL,
+    async open(page) {
+      await saveVisitAtDevice(page, 'Market Dumplings');
+      await saveVisitAtDevice(page, 'Market Tacos');
+      await openTab(page, 'Map');
+      await pressButton(page, 'Group of 2 places');
+    },
+    readyText: 'Places here',
   },
   {
     name: 'map-empty',
