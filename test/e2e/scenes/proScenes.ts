@@ -18,11 +18,11 @@ async function openPicker(page: Page) {
 
 async function dropPinAtCenter(page: Page) {
   await openPicker(page);
-  await getVisibleText(page, /^Move the map/).waitFor();
+  await getVisibleText(page, 'Move the map').waitFor();
   await pressButton(page, 'Drop a pin in the middle');
 }
 
-async function saveVisitAtDevice(page: Page, name: string) {
+async function saveVisitAtCenter(page: Page, name: string) {
   await dropPinAtCenter(page);
   await getVisibleText(page, 'Tap the map to move the pin').waitFor();
   await fillField(page, 'Name', name);
@@ -88,10 +88,11 @@ export const PRO_SCENES: Scene[] = [
   },
   {
     name: 'map-cluster-places',
-    parameters: PRO_FRESH_INSTALL,
+    // Without location, the second picker opens on the first pin.
+    parameters: { ...PRO_FRESH_INSTALL, location: 'denied' },
     async open(page) {
-      await saveVisitAtDevice(page, 'Market Dumplings');
-      await saveVisitAtDevice(page, 'Market Tacos');
+      await saveVisitAtCenter(page, 'Market Dumplings');
+      await saveVisitAtCenter(page, 'Market Tacos');
       await openTab(page, 'Map');
       await pressButton(page, 'Group of 2 places');
     },
