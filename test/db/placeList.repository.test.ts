@@ -176,8 +176,9 @@ describe('search', () => {
       locality: 'Lisbon',
       address: '7 Møntergade',
       visits: [
-        { dishes: [{ name: 'Tonkotsu ramen' }] },
+        { id: 'lunch', dishes: [{ name: 'Tonkotsu ramen' }] },
         {
+          id: 'dinner',
           companion: 'Zoë',
           notes: 'We waited an hour but the rooftop view was worth it.',
         },
@@ -224,7 +225,11 @@ describe('search', () => {
       [
         {
           visits: [
-            { date: '2024-01-01', dishes: [{ name: 'Tonkotsu ramen' }] },
+            {
+              id: 'earlier',
+              date: '2024-01-01',
+              dishes: [{ name: 'Tonkotsu ramen' }],
+            },
             { date: '2024-02-01', dishes: [{ name: 'Miso ramen' }] },
           ],
         },
@@ -232,8 +237,8 @@ describe('search', () => {
       { searchText: 'tonkotsu ramen' },
     );
 
-    expect(place!.matches).toMatchObject([
-      { field: 'dish', text: 'Tonkotsu ramen' },
+    expect(place!.matches).toEqual([
+      { field: 'dish', text: 'Tonkotsu ramen', visitId: 'earlier' },
     ]);
   });
 
@@ -246,18 +251,27 @@ describe('search', () => {
   test.each([
     ['lune lisbon', []],
     ['montergade', [{ field: 'address', text: '7 Møntergade' }]],
-    ['tonkotsu ramen', [{ field: 'dish', text: 'Tonkotsu ramen' }]],
-    ['zoe', [{ field: 'companion', text: 'Zoë' }]],
+    [
+      'tonkotsu ramen',
+      [{ field: 'dish', text: 'Tonkotsu ramen', visitId: 'lunch' }],
+    ],
+    ['zoe', [{ field: 'companion', text: 'Zoë', visitId: 'dinner' }]],
     [
       'rooftop view',
-      [{ field: 'notes', text: '…but the rooftop view was worth it.' }],
+      [
+        {
+          field: 'notes',
+          text: '…but the rooftop view was worth it.',
+          visitId: 'dinner',
+        },
+      ],
     ],
   ])(
     '"%s" reports what matched besides the name and area',
     async (searchText, expected) => {
       const [place] = await listFirstPage(PLACES, { searchText });
 
-      expect(place!.matches).toMatchObject(expected);
+      expect(place!.matches).toEqual(expected);
     },
   );
 });
