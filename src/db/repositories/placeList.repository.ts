@@ -118,6 +118,9 @@ async function addMatches(
   }));
   for (const word of words) {
     const unexplainedItems = items.filter(item => !isWordVisible(item, word));
+    if (unexplainedItems.length === 0) {
+      continue;
+    }
     const matches = await readMatches(session, unexplainedItems, word);
     for (const item of unexplainedItems) {
       const match = matches.get(item.id);
