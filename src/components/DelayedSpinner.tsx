@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { SPACING } from '../constants/theme.constants';
+import { LOADING_DELAY_MS, SPACING } from '../constants/theme.constants';
 import { useTheme } from '../contexts/ThemeContext';
-
-const SPINNER_DELAY_MS = 200;
 
 /** Stays blank at first, so that a fast read shows no spinner. */
 export function DelayedSpinner() {
@@ -11,7 +9,7 @@ export function DelayedSpinner() {
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
+    const timer = setTimeout(() => setIsVisible(true), LOADING_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
 

@@ -93,3 +93,5 @@ export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
 export const MAX_FONT_SCALE = 2;
 export const MOTION_DURATION_MS = 220;
+/** A read that finishes sooner shows no loading state. */
+export const LOADING_DELAY_MS = 200;

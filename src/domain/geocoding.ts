@@ -1,7 +1,7 @@
 import { mapValues } from 'es-toolkit/object';
 import { TEXT_LIMITS } from '../constants/limits.constants';
 import type { GeocoderResult } from '../services/geocoder.service';
-import { cleanText, normalizeText } from './text';
+import { cleanText, joinLines, normalizeText } from './text';
 
 /** What the platform geocoder knows about a point. */
 export interface Placemark {
@@ -58,7 +58,7 @@ export function toGeocoderResult({
   return {
     name:
       !PLUS_CODE.test(name) && isBusinessName(name, parts) ? name : undefined,
-    address: address?.replace(PLUS_CODE, '').replace(/\s*\n\s*/g, ', '),
+    address: address && joinLines(address.replace(PLUS_CODE, '')),
     locality: parts.locality ?? parts.district ?? parts.county,
   };
 }

@@ -1,6 +1,6 @@
 import { getDistance } from 'geolib';
 import { DUPLICATE_RADIUS_METERS } from '../constants/limits.constants';
-import { formatCount, joinCaption, normalizeText } from './text';
+import { formatCount, joinCaption, joinLines, normalizeText } from './text';
 import type { Coordinates, MapRegion, PlaceInput, PlaceSummary } from './types';
 
 const STREET_LEVEL_DELTA = 0.006;
@@ -32,7 +32,7 @@ export function formatPlaceArea({
   locality,
   address,
 }: Pick<PlaceInput, 'locality' | 'address'>): string | null {
-  return locality ?? address?.replace(/\s*\n\s*/g, ', ') ?? null;
+  return locality ?? (address && joinLines(address));
 }
 
 export function formatVisitCount(visitCount: number): string {

@@ -54,3 +54,8 @@ export function formatInteger(value: number): string {
 export function joinCaption(parts: (string | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Returns a multi-line address on one line. */
+export function joinLines(text: string): string {
+  return text.replace(/\s*\n\s*/g, ', ');
+}

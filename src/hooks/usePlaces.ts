@@ -39,9 +39,10 @@ export function usePlaceDishes(placeId: string | null) {
   );
 }
 
-export function useUpdatePlace(placeId: string) {
-  return useLogMutation((database, input: PlaceInput) =>
-    updatePlace(database, placeId, input),
+export function useUpdatePlace() {
+  return useLogMutation(
+    (database, { placeId, input }: { placeId: string; input: PlaceInput }) =>
+      updatePlace(database, placeId, input),
   );
 }
 

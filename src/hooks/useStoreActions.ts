@@ -47,7 +47,7 @@ function describeRestoredPlan(plan: Plan | null): StoreMessage {
 }
 
 /** Runs one store dialog at a time, and passes its result to `onMessage`. */
-export function useStoreActions(onMessage: (message: StoreMessage) => void) {
+export function useStoreActions(onMessage?: (message: StoreMessage) => void) {
   const store = useEntitlementStore();
   const [activeAction, setActiveAction] = useState<StoreAction | null>(null);
   const [latestMessage, setLatestMessage] = useState<StoreMessage | null>(null);
@@ -63,7 +63,7 @@ export function useStoreActions(onMessage: (message: StoreMessage) => void) {
       setActiveAction(null);
       if (message) {
         setLatestMessage(message);
-        onMessage(message);
+        onMessage?.(message);
       }
     },
   );

@@ -28,9 +28,9 @@ interface EditPlaceFormProps {
 export function EditPlaceForm({ place, pickedPlace }: EditPlaceFormProps) {
   const navigation = useNavigation();
   const { haptics } = useServices();
-  const update = useUpdatePlace(place.id);
+  const update = useUpdatePlace();
   const form = usePlaceForm(place, async input =>
-    update.mutate(input, { onSuccess: finishEditing }),
+    update.mutate({ placeId: place.id, input }, { onSuccess: finishEditing }),
   );
   const leaveScreen = useDiscardGuard(form.dirty);
   const { values, setValues } = form;

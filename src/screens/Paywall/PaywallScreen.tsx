@@ -1,15 +1,15 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { HeaderActions, HeaderButton } from '../../components/HeaderActions';
 import { IconButton } from '../../components/IconButton';
 import { OfflineLapseNotice } from '../../components/OfflineLapseNotice';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import type { StoreMessage } from '../../constants/billing.constants';
 import { FREE_VISIT_LIMIT } from '../../constants/limits.constants';
 import { SPACING } from '../../constants/theme.constants';
 import type { Plan } from '../../domain/plans';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStoreActions } from '../../hooks/useStoreActions';
 import type { ScreenProps } from '../../navigation/types';
 import { useCloseWhenPro } from './hooks/useCloseWhenPro';
@@ -20,15 +20,14 @@ import { PlanOption } from './PlanOption';
 import { PlansLoading, PlansUnreachable } from './PlansPlaceholder';
 import { ProSummary } from './ProSummary';
 
-function announceMessage({ title, message }: StoreMessage) {
-  AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-}
-
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { data: offers, status, refetch } = usePlanOffers();
   const [selectedPlan, setSelectedPlan] = useState<Plan | null>(null);
   const { activeAction, latestMessage, purchasePlan, restorePurchases } =
-    useStoreActions(announceMessage);
+    useStoreActions();
+  useAnnouncement(
+    latestMessage && `${latestMessage.title}. ${latestMessage.message}`,
+  );
   useCloseWhenPro();
 
   const selectedOffer =

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useServices } from '../../../contexts/ServicesContext';
-import { updatePlace } from '../../../db/repositories/place.repository';
 import { getChangedText } from '../../../domain/geocoding';
 import { getCoordinates } from '../../../domain/places';
 import type { PlaceInput } from '../../../domain/types';
 import { useContinueWithPlace } from '../../../hooks/useContinueWithPlace';
 import { useFailureAlert } from '../../../hooks/useFailureAlert';
 import { useDiscardGuard } from '../../../hooks/useLeaveGuard';
-import { useLogMutation } from '../../../hooks/useLogQuery';
 import { usePlaceForm } from '../../../hooks/usePlaceForm';
+import { useUpdatePlace } from '../../../hooks/usePlaces';
 import type { RootStackParamList } from '../../../navigation/types';
 import { usePinSuggestions } from './usePinSuggestions';
 
@@ -22,10 +21,7 @@ export function usePickerForm(params: PickerParams) {
   const { haptics } = useServices();
   const continueWithPlace = useContinueWithPlace();
   const showFailureAlert = useFailureAlert();
-  const { mutateAsync: savePlace } = useLogMutation(
-    (database, { placeId, place }: { placeId: string; place: PlaceInput }) =>
-      updatePlace(database, placeId, place),
-  );
+  const { mutateAsync: savePlace } = useUpdatePlace();
   const form = usePlaceForm(
     params.purpose === 'newVisit' ? {} : params.place,
     submitPlace,
@@ -37,7 +33,7 @@ export function usePickerForm(params: PickerParams) {
 
   async function savePin(placeId: string, place: PlaceInput) {
     try {
-      await savePlace({ placeId, place });
+      await savePlace({ placeId, input: place });
       haptics.playFeedback('success');
       leaveScreen(navigation.goBack);
     } catch {

@@ -9,7 +9,7 @@ import { useSingleFlight } from '../../../hooks/useSingleFlight';
 export function useCsvExport() {
   const database = useDatabase();
   const { files, sharing } = useServices();
-  const showFailure = useFailureAlert();
+  const showFailureAlert = useFailureAlert();
   const { mutateAsync: shareCsv, isPending } = useMutation({
     async mutationFn() {
       const file = createCsvFile(await readLog(database), new Date());
@@ -18,7 +18,7 @@ export function useCsvExport() {
   });
 
   const exportCsv = useSingleFlight(() =>
-    shareCsv().catch(() => showFailure('Couldn’t export the spreadsheet')),
+    shareCsv().catch(() => showFailureAlert('Couldn’t export the spreadsheet')),
   );
 
   return { exportCsv, isExporting: isPending };
